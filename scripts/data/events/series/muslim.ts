@@ -1,0 +1,71 @@
+import type { EventSeries } from '../event-series';
+
+export const MUSLIM_SERIES: EventSeries[] = [
+  {
+    seriesId: 'hijri-new-year',
+    nameEn: 'Hijri New Year',
+    nameMl: 'ഹിജ്റ പുതുവർഷം',
+    category: 'religious',
+    rule: { type: 'hijri', month: 1, day: 1 },
+  },
+  {
+    seriesId: 'muharram',
+    nameEn: 'Muharram',
+    nameMl: 'മുഹറം',
+    category: 'religious',
+    isPublicHoliday: true,
+    rule: { type: 'hijri', month: 1, day: 10 },
+  },
+  {
+    seriesId: 'nabi-dinam',
+    nameEn: 'Nabi Dinam',
+    nameMl: 'നബിദിനം',
+    category: 'festival',
+    isPublicHoliday: true,
+    rule: { type: 'hijri', month: 3, day: 12 },
+  },
+  {
+    seriesId: 'miraj',
+    nameEn: 'Miraj Day',
+    nameMl: 'മിഅ്റാജ് ദിനം',
+    category: 'religious',
+    rule: { type: 'hijri', month: 7, day: 27 },
+  },
+  {
+    seriesId: 'baraat',
+    nameEn: 'Baraat Day',
+    nameMl: 'ബറാഅത്ത് ദിനം',
+    category: 'religious',
+    rule: { type: 'hijri', month: 8, day: 15 },
+  },
+  {
+    seriesId: 'ramadan-start',
+    nameEn: 'Ramadan begins',
+    nameMl: 'റമദാൻ ആരംഭം',
+    category: 'religious',
+    rule: { type: 'hijri', month: 9, day: 1 },
+  },
+  {
+    seriesId: 'eid-al-fitr',
+    nameEn: 'Eid al-Fitr',
+    nameMl: 'ചെറിയ പെരുന്നാൾ',
+    category: 'festival',
+    isPublicHoliday: true,
+    rule: { type: 'hijri', month: 10, day: 1 },
+  },
+  {
+    seriesId: 'arafah',
+    nameEn: 'Arafah Day',
+    nameMl: 'അറഫാ ദിനം',
+    category: 'religious',
+    rule: { type: 'hijri', month: 12, day: 9 },
+  },
+  {
+    seriesId: 'bakrid',
+    nameEn: 'Bakrid',
+    nameMl: 'ബലി പെരുന്നാൾ',
+    category: 'festival',
+    isPublicHoliday: true,
+    rule: { type: 'hijri', month: 12, day: 10 },
+  },
+];

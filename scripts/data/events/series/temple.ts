@@ -1,0 +1,115 @@
+import { ME_MONTH, NAAL } from '@/lib/calendar/numbering';
+import { WEDNESDAY } from '@/lib/time/iso-date';
+
+import { buildNaalRule, buildThidhiRule, type EventSeries } from '../event-series';
+
+export const TEMPLE_SERIES: EventSeries[] = [
+  {
+    seriesId: 'mannarasala-ayilyam',
+    nameEn: 'Mannarasala Ayilyam',
+    nameMl: 'മണ്ണാറശാല ആയില്യം',
+    category: 'festival',
+    rule: buildNaalRule(ME_MONTH.thulam, NAAL.ayilyam, 'pirannal', 'last'),
+  },
+  {
+    seriesId: 'mandala-kalam-start',
+    nameEn: 'Mandala Kalam begins',
+    nameMl: 'മണ്ഡലകാല ആരംഭം',
+    category: 'religious',
+    rule: { type: 'malayalam', meMonth: ME_MONTH.vrischikam, meDay: 1 },
+  },
+  {
+    seriesId: 'mandala-pooja',
+    nameEn: 'Mandala Pooja',
+    nameMl: 'മണ്ഡലപൂജ',
+    category: 'religious',
+    rule: { type: 'malayalam', meMonth: ME_MONTH.vrischikam, meDay: 1 },
+    dayOffset: 40,
+  },
+  {
+    seriesId: 'guruvayur-ekadashi',
+    nameEn: 'Guruvayur Ekadashi',
+    nameMl: 'ഗുരുവായൂർ ഏകാദശി',
+    category: 'festival',
+    rule: buildThidhiRule(ME_MONTH.vrischikam, 11, 'ekadashi', 'first'),
+  },
+  {
+    seriesId: 'thriprayar-ekadashi',
+    nameEn: 'Thriprayar Ekadashi',
+    nameMl: 'തൃപ്രയാർ ഏകാദശി',
+    category: 'festival',
+    rule: buildThidhiRule(ME_MONTH.vrischikam, 26, 'ekadashi', 'first'),
+  },
+  {
+    seriesId: 'vaikathashtami',
+    nameEn: 'Vaikathashtami',
+    nameMl: 'വൈക്കത്തഷ്ടമി',
+    category: 'festival',
+    rule: buildThidhiRule(ME_MONTH.vrischikam, 23, 'lastSunrise', 'first'),
+  },
+  {
+    seriesId: 'kuchela-dinam',
+    nameEn: 'Kuchela Dinam',
+    nameMl: 'കുചേലദിനം',
+    category: 'religious',
+    rule: { type: 'firstWeekday', meMonth: ME_MONTH.dhanu, weekday: WEDNESDAY },
+  },
+  {
+    seriesId: 'makaravilakku',
+    nameEn: 'Makaravilakku',
+    nameMl: 'മകരവിളക്ക്',
+    category: 'festival',
+    rule: { type: 'sankramamDate', meMonth: ME_MONTH.makaram },
+  },
+  {
+    seriesId: 'kumbha-bharani',
+    nameEn: 'Kumbha Bharani',
+    nameMl: 'കുംഭഭരണി',
+    category: 'festival',
+    rule: buildNaalRule(ME_MONTH.kumbham, NAAL.bharani, 'pirannal', 'last'),
+  },
+  {
+    seriesId: 'attukal-pongala',
+    nameEn: 'Attukal Pongala',
+    nameMl: 'ആറ്റുകാൽ പൊങ്കാല',
+    category: 'festival',
+    rule: buildNaalRule(ME_MONTH.kumbham, NAAL.pooram, 'firstSunset', 'last'),
+  },
+  {
+    seriesId: 'chottanikkara-makam',
+    nameEn: 'Chottanikkara Makam',
+    nameMl: 'ചോറ്റാനിക്കര മകം',
+    category: 'festival',
+    rule: buildNaalRule(ME_MONTH.kumbham, NAAL.makam, 'pirannal', 'last'),
+  },
+  {
+    seriesId: 'kodungallur-bharani',
+    nameEn: 'Kodungallur Bharani',
+    nameMl: 'കൊടുങ്ങല്ലൂർ ഭരണി',
+    category: 'festival',
+    rule: buildNaalRule(ME_MONTH.meenam, NAAL.bharani, 'pirannal', 'last'),
+  },
+  {
+    seriesId: 'painkuni-uthram',
+    nameEn: 'Painkuni Uthram',
+    nameMl: 'പൈങ്കുനി ഉത്രം',
+    category: 'festival',
+    rule: buildNaalRule(ME_MONTH.meenam, NAAL.uthram, 'pirannal', 'last'),
+  },
+  {
+    seriesId: 'arattupuzha-pooram',
+    nameEn: 'Arattupuzha Pooram',
+    nameMl: 'ആറാട്ടുപുഴ പൂരം',
+    category: 'festival',
+    rule: buildNaalRule(ME_MONTH.meenam, NAAL.uthram, 'firstMidnight', 'last'),
+    dayOffset: -1,
+  },
+  {
+    seriesId: 'thrissur-pooram',
+    nameEn: 'Thrissur Pooram',
+    nameMl: 'തൃശ്ശൂർ പൂരം',
+    category: 'festival',
+    rule: buildNaalRule(ME_MONTH.medam, NAAL.uthram, 'firstMidnight', 'last'),
+    dayOffset: -1,
+  },
+];
