@@ -16,9 +16,9 @@ export interface WidgetTimelineEntry {
   content: WidgetContent;
 }
 
-export const WIDGET_NAME = 'TodayWidget';
-export const WIDGET_URL = 'naalvazhi:///';
 export const WIDGET_DETAIL_FIELDS = ['naal', 'thidhi', 'sunrise', 'sunset', 'rahu'] as const;
+/** The width of the longest label with its value, in em. */
+export const WIDGET_COLUMN_EM_WIDTH = 12;
 
 export function getWidgetContent({ labels, days }: WidgetSnapshot, date: IsoDate): WidgetContent {
   const day = days[date];

@@ -20,6 +20,8 @@ export const settingsMessages = {
     usePosition: 'Use my position',
     locating: 'Finding your position…',
     privacy: 'Your position is read once and never leaves this phone.',
+    purpose:
+      'Naalvazhi uses your approximate position once, to calculate sunrise and sunset. It never leaves this phone.',
     near: 'Near {{town}}',
     searchTowns: 'Search towns',
     noTowns: 'No town has that name. Try the nearest large town.',

@@ -1,0 +1,1 @@
+export { CheckAlertsScreen as default } from '@/components/settings/CheckAlertsScreen';

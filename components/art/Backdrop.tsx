@@ -1,0 +1,21 @@
+import { useId } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+
+/** A vertical gradient that fills its parent. */
+export function Backdrop({ colors: [top, bottom] }: { colors: readonly [string, string] }) {
+  const id = useId();
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <Svg width="100%" height="100%" viewBox="0 0 1 1" preserveAspectRatio="none">
+        <Defs>
+          <LinearGradient id={id} x1={0} y1={0} x2={0} y2={1}>
+            <Stop offset={0} stopColor={top} />
+            <Stop offset={0.85} stopColor={bottom} />
+          </LinearGradient>
+        </Defs>
+        <Rect width={1} height={1} fill={`url(#${id})`} />
+      </Svg>
+    </View>
+  );
+}
