@@ -1,0 +1,40 @@
+import { useDeferredValue, useState } from 'react';
+
+import { OptionList } from '@/components/ui/OptionList';
+import { SearchField } from '@/components/ui/SearchField';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { groupByKey } from '@/lib/collections';
+import { getTownName } from '@/lib/i18n/format-place';
+import type { Place } from '@/lib/places/place';
+import { getTownPlace, searchTowns } from '@/lib/places/towns';
+import { useLocale } from '@/lib/state/hooks';
+
+interface TownListProps {
+  selectedName: string;
+  onSelect(place: Place): void;
+}
+
+export function TownList({ selectedName, onSelect }: TownListProps) {
+  const locale = useLocale();
+  const { t } = locale;
+  const [query, setQuery] = useState('');
+  const townsByRegion = groupByKey(searchTowns(useDeferredValue(query)), ({ region }) => region);
+
+  return (
+    <>
+      <SearchField label={t('location.searchTowns')} query={query} onChange={setQuery} />
+      {townsByRegion.size === 0 && <Text color="onSurfaceVariant">{t('location.noTowns')}</Text>}
+      {[...townsByRegion].map(([region, towns]) => (
+        <Section key={region} title={t(`region.${region}`)}>
+          <OptionList
+            label={t(`region.${region}`)}
+            value={selectedName}
+            options={towns.map((town) => ({ value: town.name, label: getTownName(locale, town) }))}
+            onChange={(name) => onSelect(getTownPlace(name))}
+          />
+        </Section>
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,82 @@
+import { FlashList } from '@shopify/flash-list';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { BellIllustration } from '@/components/art/illustrations';
+import { openNewReminder } from '@/components/navigation';
+import { CardSegment } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { FloatingButton } from '@/components/ui/FloatingButton';
+import { usePageStyle } from '@/components/ui/layout';
+import { Page, TabTitle } from '@/components/ui/Screen';
+import { SectionTitle } from '@/components/ui/Section';
+import { listUpcomingReminders } from '@/lib/reminders/agenda';
+import type { Reminder } from '@/lib/reminders/reminder';
+import { useAgendaSource, useLocale, useToday } from '@/lib/state/hooks';
+
+import { AlertsOffBanner } from './AlertsOffBanner';
+import { DeleteReminderDialog } from './DeleteReminderDialog';
+import { NextReminderCard } from './NextReminderCard';
+import { ReminderRow } from './ReminderRow';
+import { SwipeToDelete } from './SwipeToDelete';
+
+export function RemindersScreen() {
+  const { t } = useLocale();
+  const pageStyle = usePageStyle('tabBarAndButton');
+  const rows = listUpcomingReminders(useAgendaSource(), useToday());
+  const [reminderToDelete, setReminderToDelete] = useState<Reminder | null>(null);
+  const addAction = { label: t('reminders.add'), icon: Plus, onPress: openNewReminder };
+
+  if (rows.length === 0) {
+    return (
+      <Page overlay="tabBar">
+        <TabTitle title={t('tabs.reminders')} />
+        <EmptyState
+          illustration={<BellIllustration />}
+          title={t('reminders.emptyTitle')}
+          body={t('reminders.emptyBody')}
+          action={addAction}
+        />
+      </Page>
+    );
+  }
+
+  const nextRow = rows.find(({ reminder }) => reminder.enabled);
+  const header = (
+    <View className="gap-3">
+      <TabTitle title={t('tabs.reminders')} />
+      <AlertsOffBanner />
+      {nextRow?.nextDate && (
+        <NextReminderCard reminder={nextRow.reminder} date={nextRow.nextDate} />
+      )}
+      <SectionTitle title={t('reminders.all')} />
+    </View>
+  );
+
+  return (
+    <View className="flex-1">
+      <FlashList
+        data={rows}
+        keyExtractor={({ reminder }) => reminder.id}
+        renderItem={({ item: { reminder, nextDate }, index }) => (
+          <CardSegment isFirst={index === 0} isLast={index === rows.length - 1}>
+            <SwipeToDelete onDelete={() => setReminderToDelete(reminder)}>
+              <ReminderRow reminder={reminder} nextDate={nextDate} />
+            </SwipeToDelete>
+          </CardSegment>
+        )}
+        ListHeaderComponent={header}
+        contentContainerStyle={pageStyle}
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+      <FloatingButton hasTabBar {...addAction} />
+      {reminderToDelete && (
+        <DeleteReminderDialog
+          reminder={reminderToDelete}
+          onClose={() => setReminderToDelete(null)}
+        />
+      )}
+    </View>
+  );
+}
