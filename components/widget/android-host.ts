@@ -1,0 +1,54 @@
+import {
+  registerWidgetTaskHandler,
+  requestWidgetUpdate,
+  type WidgetTaskHandler,
+} from 'react-native-android-widget';
+
+import { deviceStorage } from '@/lib/services/device/storage';
+import type { WidgetPublisher } from '@/lib/services/services';
+import type { AppRuntime } from '@/lib/state/runtime';
+import { getWidgetContent } from '@/lib/widget/content';
+import { WIDGET_NAME } from '@/lib/widget/identity';
+import type { WidgetSnapshot } from '@/lib/widget/snapshot';
+import { readSnapshot, writeSnapshot } from '@/lib/widget/stored-snapshot';
+
+import { renderAndroidWidget } from './AndroidWidget';
+
+export const androidWidgetPublisher: WidgetPublisher = {
+  async publishSnapshot(snapshot) {
+    const content = getWidgetContent(snapshot, snapshot.deviceTime.today);
+    await requestWidgetUpdate({
+      widgetName: WIDGET_NAME,
+      renderWidget: (size) => renderAndroidWidget(content, size),
+    });
+    await writeSnapshot(deviceStorage, snapshot);
+  },
+};
+
+/**
+ * Returns the stored snapshot if it was built today in the current zone. Rebuilding it also tops up
+ * the alerts, so a phone with the widget keeps them right without the app being opened.
+ */
+async function loadCurrentSnapshot(runtime: AppRuntime): Promise<WidgetSnapshot> {
+  const snapshot = await readSnapshot(runtime.services.storage);
+  runtime.updateDeviceTime();
+  const { today, timeZone } = runtime.store.getState().session.deviceTime;
+  if (snapshot?.deviceTime.today === today && snapshot.deviceTime.timeZone === timeZone) {
+    return snapshot;
+  }
+  await runtime.refreshAll();
+  return runtime.buildSnapshot();
+}
+
+export function createAndroidWidgetTask(runtime: AppRuntime): WidgetTaskHandler {
+  return async ({ widgetAction, widgetInfo, renderWidget }) => {
+    if (widgetAction === 'WIDGET_DELETED') return;
+    const snapshot = await loadCurrentSnapshot(runtime);
+    const content = getWidgetContent(snapshot, snapshot.deviceTime.today);
+    renderWidget(renderAndroidWidget(content, widgetInfo));
+  };
+}
+
+export function registerAndroidWidgetTask(runtime: AppRuntime): void {
+  registerWidgetTaskHandler(createAndroidWidgetTask(runtime));
+}
