@@ -52,7 +52,7 @@ export function buildVariedReminder(index: number): Reminder {
     { type: 'thidhi', repeat: 'monthly', thidhiIndex },
   ];
   const rule = getElement(rules, index % rules.length);
-  return buildReminder({ title: `Reminder ${index + 1}`, daysBefore: index % 8, ...rule });
+  return buildReminder({ title: `റിമൈൻഡർ ${index + 1}`, daysBefore: index % 8, ...rule });
 }
 
 /** Returns a family's four typical reminders, followed by generated ones up to `count`. */

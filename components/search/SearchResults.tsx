@@ -21,7 +21,7 @@ import { TypedDateCard } from './TypedDateCard';
 
 /** The list grows by pages, because its layout cost is proportional to its length. */
 const LATER_PAGE_SIZE = 60;
-const EARLIER_PAGE_SIZE = 12;
+const EARLIER_PAGE_SIZE = 4;
 const INITIAL_PAGES = { earlierCount: 0, laterCount: LATER_PAGE_SIZE };
 
 interface ResultRowProps {
@@ -85,7 +85,7 @@ export function SearchResults({ query, category, filters, onReset }: SearchResul
           icon={History}
           label={t('search.showEarlier')}
           onPress={() =>
-            setPages({ ...pages, earlierCount: pages.earlierCount + EARLIER_PAGE_SIZE })
+            setPages({ ...pages, earlierCount: 2 * pages.earlierCount + EARLIER_PAGE_SIZE })
           }
         />
       )}

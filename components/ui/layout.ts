@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '@/lib/theme/theme-context';
 import { MAX_CONTENT_WIDTH, PAGE_INSET, TOUCH_TARGET } from '@/lib/theme/tokens';
@@ -16,7 +17,7 @@ const DECORATIVE_ICON_MIN_WIDTH = 210;
 export const PaneWidthContext = createContext<number | null>(null);
 
 export function usePaneWidth(): number {
-  const { width } = useSafeAreaFrame();
+  const { width } = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
   return use(PaneWidthContext) ?? width - left - right;
 }

@@ -1,11 +1,6 @@
-import {
-  registerWidgetTaskHandler,
-  requestWidgetUpdate,
-  type WidgetTaskHandler,
-} from 'react-native-android-widget';
+import { requestWidgetUpdate, type WidgetTaskHandler } from 'react-native-android-widget';
 
-import { deviceStorage } from '@/lib/services/device/storage';
-import type { WidgetPublisher } from '@/lib/services/services';
+import type { KeyValueStorage, WidgetPublisher } from '@/lib/services/services';
 import type { AppRuntime } from '@/lib/state/runtime';
 import { getWidgetContent } from '@/lib/widget/content';
 import { WIDGET_NAME } from '@/lib/widget/identity';
@@ -14,16 +9,18 @@ import { readSnapshot, writeSnapshot } from '@/lib/widget/stored-snapshot';
 
 import { renderAndroidWidget } from './AndroidWidget';
 
-export const androidWidgetPublisher: WidgetPublisher = {
-  async publishSnapshot(snapshot) {
-    const content = getWidgetContent(snapshot, snapshot.deviceTime.today);
-    await requestWidgetUpdate({
-      widgetName: WIDGET_NAME,
-      renderWidget: (size) => renderAndroidWidget(content, size),
-    });
-    await writeSnapshot(deviceStorage, snapshot);
-  },
-};
+export function createAndroidWidgetPublisher(storage: KeyValueStorage): WidgetPublisher {
+  return {
+    async publishSnapshot(snapshot) {
+      const content = getWidgetContent(snapshot, snapshot.deviceTime.today);
+      await requestWidgetUpdate({
+        widgetName: WIDGET_NAME,
+        renderWidget: (size) => renderAndroidWidget(content, size),
+      });
+      await writeSnapshot(storage, snapshot);
+    },
+  };
+}
 
 /**
  * Returns the stored snapshot if it was built today in the current zone. Rebuilding it also tops up
@@ -47,8 +44,4 @@ export function createAndroidWidgetTask(runtime: AppRuntime): WidgetTaskHandler 
     const content = getWidgetContent(snapshot, snapshot.deviceTime.today);
     renderWidget(renderAndroidWidget(content, widgetInfo));
   };
-}
-
-export function registerAndroidWidgetTask(runtime: AppRuntime): void {
-  registerWidgetTaskHandler(createAndroidWidgetTask(runtime));
 }

@@ -7,7 +7,7 @@ import type { Calendar } from './calendar';
 import type { CalendarEvent } from './calendar-event';
 import { findIntervalAt } from './intervals';
 import { buildSunTimes, type SunTimes } from './kaalam';
-import { convertMsToNaazika, type NaazikaDuration } from './naazika';
+import { NAAZIKA_MS, convertMsToNaazika, type NaazikaDuration } from './naazika';
 import { getNextIndex, type IntervalKind } from './numbering';
 
 /** A Naal or Thidhi as seen from one place on one day. */
@@ -70,7 +70,8 @@ function listDayIntervals(
     intervals.push({ index, endsAt, duration, endsAfterNextSunrise });
     if (endsAfterNextSunrise) break;
 
-    interval = findIntervalAt(calendar, kind, endsAt);
+    // Two records can round one end differently, so the lookup steps well past it.
+    interval = findIntervalAt(calendar, kind, endsAt + NAAZIKA_MS);
     if (!interval) intervals.push(buildUntimedInterval(getNextIndex(kind, index)));
   }
   return intervals;

@@ -37,7 +37,7 @@ export const EVENT_ALIASES: Record<string, string[]> = {
     'Vidyarambham',
     'Dussehra',
     'Dasara',
-    'Pooja Eduppu',
+    'Poojayeduppu',
     'നവരാത്രി',
     'വിദ്യാരംഭം',
     'പൂജയെടുപ്പ്',

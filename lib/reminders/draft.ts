@@ -141,7 +141,16 @@ export function findDraftOccurrences(
 ): Occurrence[] {
   const isAnchored = draft.repeat === 'once' && draft.type !== 'gregorian';
   const fromDate = isAnchored && draft.anchorDate > today ? draft.anchorDate : today;
-  return findOccurrences(calendar, buildRule(draft), { fromDate, place, limit });
+  const rule = buildRule(draft);
+  const query = { fromDate, place, limit };
+  const occurrences = findOccurrences(calendar, rule, query);
+  if (!isAnchored || rule.observanceRule !== 'sunrise' || rule.occurrenceChoice !== 'customary') {
+    return occurrences;
+  }
+
+  // No custom applies to a one-off date, so the month's second is used once its first has passed.
+  const [second] = findOccurrences(calendar, { ...rule, occurrenceChoice: 'second' }, query);
+  return second && occurrences.every(({ date }) => second.date < date) ? [second] : occurrences;
 }
 
 /** Resolves a `once` rule to its date. The reminder is enabled only if it has an occurrence. */

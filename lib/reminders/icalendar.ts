@@ -9,6 +9,9 @@ import type { Reminder } from './reminder';
 
 const EXPORT_YEAR_COUNT = 10;
 
+// ical.js does not count a continuation line's leading space towards the limit of 75 octets.
+ICAL.foldLength = 74;
+
 /** A property and a component in jCal (RFC 7265), the JSON form that ical.js serialises. */
 type Property = [name: string, parameters: object, type: string, value: string];
 type Component = [name: string, properties: Property[], components: Component[]];

@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { loadBundledCalendar } from '@/lib/calendar/bundled-calendar';
 
-import type { Services, WidgetPublisher } from '../services';
+import type { Services } from '../services';
 import { createDeviceAlertScheduler } from './alert-scheduler';
 import { deviceAppHost } from './app-host';
 import { deviceClock } from './clock';
@@ -10,7 +10,7 @@ import { devicePositionProvider } from './position-provider';
 import { deviceSharing } from './sharing';
 import { deviceStorage } from './storage';
 
-export function createDeviceServices(widgetPublisher: WidgetPublisher): Services {
+export function createDeviceServices(): Omit<Services, 'widgetPublisher'> {
   return {
     alertScheduler: createDeviceAlertScheduler({ appHost: deviceAppHost, clock: deviceClock }),
     appHost: deviceAppHost,
@@ -20,6 +20,5 @@ export function createDeviceServices(widgetPublisher: WidgetPublisher): Services
     positionProvider: devicePositionProvider,
     sharing: deviceSharing,
     storage: deviceStorage,
-    widgetPublisher,
   };
 }
