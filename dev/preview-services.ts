@@ -1,7 +1,6 @@
 import { randomUUID } from 'expo-crypto';
-
-import type { Calendar } from '@/lib/calendar/calendar';
-import { loadBundledCalendar } from '@/lib/calendar/bundled-calendar';
+import { createCalendar, type Calendar } from '@/lib/calendar/calendar';
+import { readBundledData } from '@/lib/calendar/bundled-calendar';
 import { buildCoordinatePlace } from '@/lib/places/coordinates';
 import { getTownPlace } from '@/lib/places/towns';
 import { deviceClock } from '@/lib/services/device/clock';
@@ -38,15 +37,18 @@ function buildSettings({
 }
 
 function loadPreviewCalendar({ fault }: PreviewOptions, clock: Clock): Calendar {
-  const calendar = loadBundledCalendar();
+  const { days, events } = readBundledData();
   const today = getCivilDate(clock.getNow(), clock.getTimeZone());
-  return {
-    ...calendar,
-    getRecord(date) {
-      if (fault === 'crash') throw new Error('Injected failure in getRecord');
-      return fault === 'record' && date === today ? null : calendar.getRecord(date);
-    },
-  };
+  const calendar = createCalendar({
+    days: fault === 'record' ? days.filter((day) => day.gregorianDate !== today) : days,
+    events,
+  });
+  if (fault === 'crash') {
+    calendar.getRecord = () => {
+      throw new Error('Injected failure in getRecord');
+    };
+  }
+  return calendar;
 }
 
 export function createPreviewServices(adProvider: FakeAdProvider): Services {

@@ -9,7 +9,7 @@ import type { Alert } from './alert-scheduler';
 import { iterateAlerts, type AlertTimeContext, type TimedAlert } from './alert-times';
 
 /** iOS keeps at most 64 pending notifications for an app. */
-export const MAX_PENDING_ALERT_COUNT = 60;
+const MAX_PENDING_ALERT_COUNT = 60;
 
 export interface AlertPlanInput extends AlertTimeContext {
   reminders: readonly Reminder[];

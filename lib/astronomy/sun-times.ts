@@ -14,7 +14,7 @@ const RADIANS_PER_DEGREE = Math.PI / 180;
 const MS_PER_RADIAN = DAY_MS / (2 * Math.PI);
 /** 90° plus atmospheric refraction and the Sun's radius. */
 const ZENITH = 90.833 * RADIANS_PER_DEGREE;
-const ITERATION_COUNT = 3;
+const ITERATION_COUNT = 2;
 
 /** NOAA's solar position series, after Meeus. Both results are in radians. */
 function computeSolarPosition(instant: number): { declination: number; equationOfTime: number } {

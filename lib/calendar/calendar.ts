@@ -1,8 +1,14 @@
-import { findPartitionIndex, getElement, getOrCompute, groupByKey } from '@/lib/collections';
-import type { DateRange, IsoDate } from '@/lib/time/iso-date';
+import { findPartitionIndex, getElement, getOrCompute } from '@/lib/collections';
+import {
+  convertToEpochDay,
+  convertToIsoDate,
+  type DateRange,
+  type EpochDay,
+  type IsoDate,
+} from '@/lib/time/iso-date';
 
 import type { CalendarEvent } from './calendar-event';
-import { dayRecordSchema, type DayRecord } from './day-record';
+import { isDayRecord, type DayRecord } from './day-record';
 
 export interface CalendarData {
   /** Sorted by date. The remaining fields are validated when a record is first read. */
@@ -12,48 +18,65 @@ export interface CalendarData {
 }
 
 export interface Calendar extends DateRange {
+  firstDay: EpochDay;
+  lastDay: EpochDay;
   events: readonly CalendarEvent[];
   /** Returns null when the record is outside the range, missing or invalid. */
   getRecord(date: IsoDate): DayRecord | null;
+  getRecordByDay(epochDay: EpochDay): DayRecord | null;
   listEvents(range: DateRange): CalendarEvent[];
   listSeriesEvents(seriesId: string): readonly CalendarEvent[];
 }
 
 /** Creates a calendar in constant time: validation and indexing happen on first use. */
 export function createCalendar({ days, events }: CalendarData): Calendar {
-  const recordsByDate = new Map<IsoDate, DayRecord | null>();
-  let eventsBySeriesId: Map<string, CalendarEvent[]> | undefined;
+  const firstDate = getElement(days, 0).gregorianDate;
+  const lastDate = getElement(days, days.length - 1).gregorianDate;
+  const firstDay = convertToEpochDay(firstDate);
+  const recordsByDay = new Map<EpochDay, DayRecord | null>();
+  const eventsBySeriesId = new Map<string, CalendarEvent[]>();
 
-  function readRecord(date: IsoDate): DayRecord | null {
-    const day = days[findPartitionIndex(days, ({ gregorianDate }) => gregorianDate < date)];
-    if (day?.gregorianDate !== date) return null;
-    return dayRecordSchema.safeParse(day).data ?? null;
+  function readRecord(epochDay: EpochDay): DayRecord | null {
+    const date = convertToIsoDate(epochDay);
+    let day = days[epochDay - firstDay];
+    // A missing record shifts the indices of the later ones.
+    if (day?.gregorianDate !== date) {
+      day = days[findPartitionIndex(days, ({ gregorianDate }) => gregorianDate < date)];
+    }
+    return day?.gregorianDate === date && isDayRecord(day) ? day : null;
+  }
+
+  function getRecordByDay(epochDay: EpochDay): DayRecord | null {
+    return getOrCompute(recordsByDay, epochDay, () => readRecord(epochDay));
   }
 
   return {
-    firstDate: getElement(days, 0).gregorianDate,
-    lastDate: getElement(days, days.length - 1).gregorianDate,
+    firstDate,
+    lastDate,
+    firstDay,
+    lastDay: convertToEpochDay(lastDate),
     events,
-    getRecord: (date) => getOrCompute(recordsByDate, date, () => readRecord(date)),
-    listEvents: ({ firstDate, lastDate }) =>
+    getRecord: (date) => getRecordByDay(convertToEpochDay(date)),
+    getRecordByDay,
+    listEvents: (range) =>
       events.slice(
-        findPartitionIndex(events, ({ date }) => date < firstDate),
-        findPartitionIndex(events, ({ date }) => date <= lastDate),
+        findPartitionIndex(events, ({ date }) => date < range.firstDate),
+        findPartitionIndex(events, ({ date }) => date <= range.lastDate),
       ),
-    listSeriesEvents(seriesId) {
-      eventsBySeriesId ??= groupByKey(events, (event) => event.seriesId);
-      return eventsBySeriesId.get(seriesId) ?? [];
-    },
+    listSeriesEvents: (seriesId) =>
+      getOrCompute(eventsBySeriesId, seriesId, () =>
+        events.filter((event) => event.seriesId === seriesId),
+      ),
   };
 }
 
-/** Wraps `computeValue` so that it runs once for each calendar and date. */
-export function memoizeByDate<Value>(
-  computeValue: (calendar: Calendar, date: IsoDate) => Value,
-): (calendar: Calendar, date: IsoDate) => Value {
-  const caches = new WeakMap<Calendar, Map<IsoDate, Value>>();
-  return (calendar, date) => {
+/** Wraps `computeValue` so that it runs once for each calendar and day. */
+export function memoizeByDay<Value>(
+  computeValue: (calendar: Calendar, epochDay: EpochDay) => Value,
+): (calendar: Calendar, epochDay: EpochDay) => Value {
+  const caches = new WeakMap<Calendar, Map<EpochDay, Value>>();
+  return (calendar, epochDay) => {
     const cache = getOrCompute(caches, calendar, () => new Map());
-    return getOrCompute(cache, date, () => computeValue(calendar, date));
+    return getOrCompute(cache, epochDay, () => computeValue(calendar, epochDay));
   };
 }

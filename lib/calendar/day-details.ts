@@ -46,8 +46,8 @@ function computeSunTimes(date: IsoDate, place: Observer): DaySunTimes | null {
   // On the eve of polar day or night there is no next sunrise, so the day spans 24 hours.
   const nextSunrise = computeDaylight(addDays(date, 1), place)?.sunrise;
   return {
-    ...buildSunTimes(date, daylight),
     nextSunrise: nextSunrise ?? daylight.sunrise + DAY_MS,
+    ...buildSunTimes(date, daylight),
   };
 }
 

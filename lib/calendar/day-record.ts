@@ -44,3 +44,9 @@ export const dayRecordSchema = z.object({
 });
 
 export type DayRecord = z.infer<typeof dayRecordSchema>;
+
+const compiledSchema = z.compile(dayRecordSchema);
+
+export function isDayRecord(value: unknown): value is DayRecord {
+  return z.validate(compiledSchema, value);
+}

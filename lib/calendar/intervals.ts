@@ -1,9 +1,10 @@
 import { requireDaylight } from '@/lib/astronomy/sun-times';
 import { REFERENCE_PLACE } from '@/lib/places/place';
-import { addDays, listDates, type DateRange, type IsoDate } from '@/lib/time/iso-date';
-import { getCivilDate } from '@/lib/time/zoned-time';
+import { convertToIsoDate, type EpochDay } from '@/lib/time/iso-date';
+import { DAY_MS } from '@/lib/time/units';
 
-import { memoizeByDate, type Calendar } from './calendar';
+import { memoizeByDay, type Calendar } from './calendar';
+import type { DayRecord } from './day-record';
 import { convertNaazikaToMs, type NaazikaDuration } from './naazika';
 import { getNextIndex, type IntervalKind } from './numbering';
 
@@ -22,35 +23,43 @@ interface ReferenceDay extends Record<IntervalKind, IntervalEnd[]> {
   sunrise: number;
 }
 
-const getReferenceDay = memoizeByDate((calendar, date): ReferenceDay => {
+function listRecordedEnds(record: DayRecord, kind: IntervalKind, sunrise: number): IntervalEnd[] {
+  const [index, naazika, vinazhika, skippedEnd] =
+    kind === 'naal'
+      ? [record.naalIndex, record.naalEndNaazika, record.naalEndVinazhika, record.skippedNaalEnd]
+      : [
+          record.thidhiIndex,
+          record.thidhiEndNaazika,
+          record.thidhiEndVinazhika,
+          record.skippedThidhiEnd,
+        ];
+
+  const ends = [{ index, endsAt: sunrise + convertNaazikaToMs({ naazika, vinazhika }) }];
+  if (skippedEnd) {
+    ends.push({
+      index: getNextIndex(kind, index),
+      endsAt: sunrise + convertNaazikaToMs(skippedEnd),
+    });
+  }
+  return ends;
+}
+
+const getReferenceDay = memoizeByDay((calendar, epochDay): ReferenceDay => {
+  const record = calendar.getRecordByDay(epochDay);
+  const date = record?.gregorianDate ?? convertToIsoDate(epochDay);
   const { sunrise } = requireDaylight(date, REFERENCE_PLACE);
-  const record = calendar.getRecord(date);
-  if (!record) return { sunrise, naal: [], thidhi: [] };
-
-  const listEnds = (kind: IntervalKind, skippedEnd: NaazikaDuration | undefined) => {
-    const index = record[`${kind}Index`];
-    const end = { naazika: record[`${kind}EndNaazika`], vinazhika: record[`${kind}EndVinazhika`] };
-    const ends = [{ index, endsAt: sunrise + convertNaazikaToMs(end) }];
-    if (skippedEnd) {
-      ends.push({
-        index: getNextIndex(kind, index),
-        endsAt: sunrise + convertNaazikaToMs(skippedEnd),
-      });
-    }
-    return ends;
-  };
-
   return {
     sunrise,
-    naal: listEnds('naal', record.skippedNaalEnd),
-    thidhi: listEnds('thidhi', record.skippedThidhiEnd),
+    naal: record ? listRecordedEnds(record, 'naal', sunrise) : [],
+    thidhi: record ? listRecordedEnds(record, 'thidhi', sunrise) : [],
   };
 });
 
-/** Returns the date of the last reference sunrise at or before `instant`. */
-function getReferenceDate(calendar: Calendar, instant: number): IsoDate {
-  const date = getCivilDate(instant, REFERENCE_PLACE.timeZone);
-  return getReferenceDay(calendar, date).sunrise <= instant ? date : addDays(date, -1);
+/** Returns the day of the last reference sunrise at or before `instant`. */
+function findReferenceDay(calendar: Calendar, instant: number): EpochDay {
+  // The reference sunrise, at about 01:00 UTC, has the same date in UTC as in India.
+  const epochDay = Math.floor(instant / DAY_MS);
+  return getReferenceDay(calendar, epochDay).sunrise <= instant ? epochDay : epochDay - 1;
 }
 
 /** Returns the interval in progress at `instant`, or null when that needs an unavailable record. */
@@ -59,34 +68,36 @@ export function findIntervalAt(
   kind: IntervalKind,
   instant: number,
 ): IntervalEnd | null {
-  const date = getReferenceDate(calendar, instant);
-  const ends = getReferenceDay(calendar, date)[kind];
+  const epochDay = findReferenceDay(calendar, instant);
+  const ends = getReferenceDay(calendar, epochDay)[kind];
   if (ends.length === 0) return null;
 
   // After the last recorded end, the interval in progress is the one at the next sunrise.
   return (
     ends.find(({ endsAt }) => endsAt > instant) ??
-    getReferenceDay(calendar, addDays(date, 1))[kind][0] ??
+    getReferenceDay(calendar, epochDay + 1)[kind][0] ??
     null
   );
 }
 
-/** Returns, in order, each interval whose start and end are both recorded within `range`. */
+/** Returns, in order, each interval whose start and end are recorded from `firstDay` to `lastDay`. */
 export function listIntervals(
   calendar: Calendar,
   kind: IntervalKind,
-  range: DateRange,
+  firstDay = calendar.firstDay,
+  lastDay = calendar.lastDay,
 ): AlmanacInterval[] {
-  const ends = listDates(range).flatMap((date) => getReferenceDay(calendar, date)[kind]);
   const intervals: AlmanacInterval[] = [];
   let previousEnd: IntervalEnd | undefined;
 
-  for (const end of ends) {
-    // An interval that contains two sunrises is recorded twice; its second record is skipped here.
-    if (previousEnd && end.index === getNextIndex(kind, previousEnd.index)) {
-      intervals.push({ index: end.index, startsAt: previousEnd.endsAt, endsAt: end.endsAt });
+  for (let epochDay = firstDay; epochDay <= lastDay; epochDay++) {
+    for (const end of getReferenceDay(calendar, epochDay)[kind]) {
+      // An interval that contains two sunrises is recorded twice; its second record is skipped.
+      if (previousEnd && end.index === getNextIndex(kind, previousEnd.index)) {
+        intervals.push({ index: end.index, startsAt: previousEnd.endsAt, endsAt: end.endsAt });
+      }
+      previousEnd = end;
     }
-    previousEnd = end;
   }
   return intervals;
 }

@@ -1,22 +1,26 @@
 import type { Observer } from '@/lib/places/place';
-import { addDays, isDateInRange, type DateRange, type IsoDate } from '@/lib/time/iso-date';
+import {
+  convertToEpochDay,
+  convertToIsoDate,
+  type DateRange,
+  type EpochDay,
+  type IsoDate,
+} from '@/lib/time/iso-date';
 
-import { memoizeByDate, type Calendar } from './calendar';
+import { memoizeByDay, type Calendar } from './calendar';
 import type { DayRecord } from './day-record';
 import { listIntervals, type AlmanacInterval } from './intervals';
-import { MAX_ME_DAY, type IntervalKind } from './numbering';
+import { INTERVAL_COUNTS, MAX_ME_DAY, type IntervalKind } from './numbering';
 import type { ObservanceDateFinder } from './observance-dates';
 
-/** `firstDate` can precede the calendar's range; `lastDate` is clamped to it. */
+/** The start can precede the calendar's range; the end is clamped to it. */
 export interface MalayalamMonth extends DateRange {
-  meYear: number;
   meMonth: number;
-  /** The sankramam that ends this month, or null when its record is unavailable. */
-  nextSankramamAt: number | null;
-  /** Returns the following month, or null at the end of the calendar. */
-  getNextMonth(): MalayalamMonth | null;
-  /** Returns the intervals in this month and in a margin of a few days around it. */
-  listNearbyIntervals(kind: IntervalKind): AlmanacInterval[];
+  firstDay: EpochDay;
+  lastDay: EpochDay;
+  /** The ISO instant of the sankramam that ends this month. Null when it is unavailable. */
+  nextSankramamAt: string | null;
+  anchor: Anchor;
 }
 
 export interface Observance {
@@ -24,51 +28,57 @@ export interface Observance {
   interval: AlmanacInterval;
 }
 
-/** Covers an interval's length, the largest zone difference and the record of its start. */
+/** The mean number of days in which the Moon passes through every Naal, or every Thidhi. */
+const CYCLE_DAY_COUNTS: Record<IntervalKind, number> = { naal: 27.32, thidhi: 29.53 };
+
+/** Covers the error of the Moon's mean motion, an interval's length and the record of its start. */
 const MARGIN_DAY_COUNT = 4;
 
-function findRecordAtOrAfter(calendar: Calendar, fromDate: IsoDate): DayRecord | null {
-  for (let date = fromDate; date <= calendar.lastDate; date = addDays(date, 1)) {
-    const record = calendar.getRecord(date);
-    if (record) return record;
+/** The first valid record at or after some day. */
+interface Anchor {
+  epochDay: EpochDay;
+  record: DayRecord;
+}
+
+function findAnchor(calendar: Calendar, fromDay: EpochDay): Anchor | null {
+  for (let epochDay = fromDay; epochDay <= calendar.lastDay; epochDay++) {
+    const record = calendar.getRecordByDay(epochDay);
+    if (record) return { epochDay, record };
   }
   return null;
 }
 
-function getMonthStartDate(record: DayRecord): IsoDate {
-  return addDays(record.gregorianDate, 1 - record.meDay);
+function getMonthStartDay({ epochDay, record }: Anchor): EpochDay {
+  return epochDay - record.meDay + 1;
 }
 
-function buildMonth(calendar: Calendar, record: DayRecord): MalayalamMonth {
-  const firstDate = getMonthStartDate(record);
-  const nextMonthRecord = findRecordAtOrAfter(calendar, addDays(firstDate, MAX_ME_DAY));
-  const nextFirstDate = nextMonthRecord
-    ? getMonthStartDate(nextMonthRecord)
-    : addDays(calendar.lastDate, 1);
-  const lastDate = addDays(nextFirstDate, -1);
-  const nextSankramam = calendar.getRecord(nextFirstDate)?.sankramamAt;
-  const intervalsByKind: Partial<Record<IntervalKind, AlmanacInterval[]>> = {};
+/** Estimates the days around `anchor` on which an interval runs, so that few records are read. */
+function estimateDays({ epochDay, record }: Anchor, kind: IntervalKind, index: number): EpochDay[] {
+  const cycleFraction = (index - record[`${kind}Index`]) / INTERVAL_COUNTS[kind];
+  return [-2, -1, 0, 1, 2].map(
+    (cycleOffset) => epochDay + Math.round((cycleOffset + cycleFraction) * CYCLE_DAY_COUNTS[kind]),
+  );
+}
+
+/** Returns the month that contains `epochDay`, or null after the calendar's last day. */
+const findMonth = memoizeByDay((calendar, epochDay): MalayalamMonth | null => {
+  const anchor = findAnchor(calendar, epochDay);
+  if (!anchor) return null;
+
+  const firstDay = getMonthStartDay(anchor);
+  const nextAnchor = findAnchor(calendar, Math.min(firstDay + MAX_ME_DAY, calendar.lastDay));
+  const hasNextMonth = nextAnchor !== null && getMonthStartDay(nextAnchor) > anchor.epochDay;
+  const lastDay = hasNextMonth ? getMonthStartDay(nextAnchor) - 1 : calendar.lastDay;
 
   return {
-    meYear: record.meYear,
-    meMonth: record.meMonth,
-    firstDate,
-    lastDate,
-    nextSankramamAt: nextSankramam ? Date.parse(nextSankramam) : null,
-    getNextMonth: () => findMalayalamMonth(calendar, nextFirstDate),
-    listNearbyIntervals: (kind) =>
-      (intervalsByKind[kind] ??= listIntervals(calendar, kind, {
-        firstDate: addDays(firstDate, -MARGIN_DAY_COUNT),
-        lastDate: addDays(lastDate, MARGIN_DAY_COUNT),
-      })),
+    anchor,
+    meMonth: anchor.record.meMonth,
+    firstDay,
+    lastDay,
+    firstDate: convertToIsoDate(firstDay),
+    lastDate: convertToIsoDate(lastDay),
+    nextSankramamAt: calendar.getRecordByDay(lastDay + 1)?.sankramamAt ?? null,
   };
-}
-
-/** Returns the month that contains `date`, the first month before the range, or null after it. */
-const findMalayalamMonth = memoizeByDate((calendar, date): MalayalamMonth | null => {
-  const fromDate = date < calendar.firstDate ? calendar.firstDate : date;
-  const record = findRecordAtOrAfter(calendar, fromDate);
-  return record && buildMonth(calendar, record);
 });
 
 /** Yields the month that contains `fromDate` and every later month of the calendar. */
@@ -76,15 +86,17 @@ export function* iterateMalayalamMonths(
   calendar: Calendar,
   fromDate: IsoDate,
 ): Generator<MalayalamMonth, void> {
-  for (let month = findMalayalamMonth(calendar, fromDate); month; month = month.getNextMonth()) {
+  let month = findMonth(calendar, Math.max(convertToEpochDay(fromDate), calendar.firstDay));
+  while (month) {
     yield month;
+    month = findMonth(calendar, month.lastDay + 1);
   }
 }
 
 /** Returns the date of `meDay` in `month`, or null when the month is shorter. */
 export function findDateInMonth(month: MalayalamMonth, meDay: number): IsoDate | null {
-  const date = addDays(month.firstDate, meDay - 1);
-  return isDateInRange(date, month) ? date : null;
+  const epochDay = month.firstDay + meDay - 1;
+  return meDay >= 1 && epochDay <= month.lastDay ? convertToIsoDate(epochDay) : null;
 }
 
 export interface ObservanceQuery {
@@ -96,11 +108,13 @@ export interface ObservanceQuery {
 
 /** Returns the observances of one Naal or Thidhi in and just around `month`, in date order. */
 export function listNearbyObservances(
-  month: MalayalamMonth,
+  calendar: Calendar,
+  { anchor, firstDay, lastDay }: MalayalamMonth,
   { kind, index, findDate, place }: ObservanceQuery,
 ): Observance[] {
-  return month
-    .listNearbyIntervals(kind)
+  return estimateDays(anchor, kind, index)
+    .filter((day) => day >= firstDay - MARGIN_DAY_COUNT && day <= lastDay + MARGIN_DAY_COUNT)
+    .flatMap((day) => listIntervals(calendar, kind, day - MARGIN_DAY_COUNT, day + MARGIN_DAY_COUNT))
     .filter((interval) => interval.index === index)
     .map((interval) => ({ date: findDate(interval, place), interval }));
 }

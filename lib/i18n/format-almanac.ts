@@ -76,7 +76,8 @@ export function formatSunTime(
   timeZone: string,
 ): string {
   if (!sunTimes) return MISSING_VALUE;
-  if (field === 'sunrise' || field === 'sunset')
+  if (field === 'sunrise' || field === 'sunset') {
     return formatTime(locale, sunTimes[field], timeZone);
+  }
   return formatTimeRange(locale, sunTimes[`${field}Start`], sunTimes[`${field}End`], timeZone);
 }

@@ -21,18 +21,22 @@ export interface Locale {
 /** Shown for a value that is unavailable. */
 export const MISSING_VALUE = '—';
 
-const i18n = createInstance();
-void i18n.init({
-  lng: 'en',
-  resources: { en: { translation: englishMessages }, ml: { translation: malayalamMessages } },
-  initAsync: false,
-  // Messages are rendered as plain text, never as HTML.
-  interpolation: { escapeValue: false },
-});
+function createLocale(language: Language, names: Names, translation: object): Locale {
+  const i18n = createInstance();
+  void i18n.init({
+    lng: language,
+    resources: { [language]: { translation } },
+    fallbackLng: false,
+    initAsync: false,
+    // Messages are rendered as plain text, never as HTML.
+    interpolation: { escapeValue: false },
+  });
+  return { language, names, t: i18n.t };
+}
 
 const LOCALES: Record<Language, Locale> = {
-  en: { language: 'en', names: englishNames, t: i18n.getFixedT('en') },
-  ml: { language: 'ml', names: malayalamNames, t: i18n.getFixedT('ml') },
+  en: createLocale('en', englishNames, englishMessages),
+  ml: createLocale('ml', malayalamNames, malayalamMessages),
 };
 
 export function getLocale(language: Language): Locale {

@@ -1,6 +1,7 @@
 // This module loads ical.js, so the app imports it on demand.
 import ICAL from 'ical.js';
 
+import { getOrCompute } from '@/lib/collections';
 import { addDays, addMonths, type IsoDate } from '@/lib/time/iso-date';
 import { getTimeParts } from '@/lib/time/time-of-day';
 
@@ -8,6 +9,7 @@ import { listAgenda, type AgendaEntry, type AgendaSource } from './agenda';
 import type { Reminder } from './reminder';
 
 const EXPORT_YEAR_COUNT = 10;
+const LINE_BREAK = '\r\n';
 
 // ical.js does not count a continuation line's leading space towards the limit of 75 octets.
 ICAL.foldLength = 74;
@@ -33,22 +35,34 @@ function buildAlarm({ title, alertTime }: Reminder, daysBefore: number): Compone
   return ['valarm', properties, []];
 }
 
-function buildEvent({ reminder, date }: AgendaEntry, timestamp: string): Component {
+function serializeProperty(property: Property): string {
+  return ICAL.stringify.property(property, ICAL.design.icalendar, false);
+}
+
+/** Serialises the lines that all events of `reminder` share, which are most of the file. */
+function serializeSharedLines(reminder: Reminder, now: number): string {
+  const { title, note, daysBefore, isSameDayAlertEnabled } = reminder;
   const properties: Property[] = [
-    buildTextProperty('uid', `${reminder.id}-${date}@naalvazhi`),
-    ['dtstamp', {}, 'date-time', timestamp],
-    ['dtstart', {}, 'date', date],
-    ['dtend', {}, 'date', addDays(date, 1)],
-    buildTextProperty('summary', reminder.title),
+    ['dtstamp', {}, 'date-time', ICAL.Time.fromJSDate(new Date(now), true).toString()],
+    buildTextProperty('summary', title),
     buildTextProperty('transp', 'TRANSPARENT'),
   ];
-  if (reminder.note) properties.push(buildTextProperty('description', reminder.note));
+  if (note) properties.push(buildTextProperty('description', note));
 
-  const alarms = [buildAlarm(reminder, reminder.daysBefore)];
-  if (reminder.daysBefore > 0 && reminder.isSameDayAlertEnabled) {
-    alarms.push(buildAlarm(reminder, 0));
-  }
-  return ['vevent', properties, alarms];
+  const alarmDays = daysBefore > 0 && isSameDayAlertEnabled ? [daysBefore, 0] : [daysBefore];
+  const alarms = alarmDays.map((dayCount) =>
+    ICAL.stringify.component(buildAlarm(reminder, dayCount), ICAL.design.icalendar),
+  );
+  return [...properties.map(serializeProperty), ...alarms].join(LINE_BREAK);
+}
+
+function listEventLines({ reminder, date }: AgendaEntry, sharedLines: string): string[] {
+  const properties: Property[] = [
+    buildTextProperty('uid', `${reminder.id}-${date}@naalvazhi`),
+    ['dtstart', {}, 'date', date],
+    ['dtend', {}, 'date', addDays(date, 1)],
+  ];
+  return ['BEGIN:VEVENT', ...properties.map(serializeProperty), sharedLines, 'END:VEVENT'];
 }
 
 /**
@@ -64,11 +78,15 @@ export function serializeICalendar(
   const entries = listAgenda(source, { firstDate: today, lastDate });
   if (entries.length === 0) return null;
 
-  const timestamp = ICAL.Time.fromJSDate(new Date(now), true).toString();
-  const calendar: Component = [
-    'vcalendar',
-    [buildTextProperty('version', '2.0'), buildTextProperty('prodid', '-//Naalvazhi//EN')],
-    entries.map((entry) => buildEvent(entry, timestamp)),
-  ];
-  return ICAL.stringify(calendar);
+  const sharedLinesCache = new Map<Reminder, string>();
+  const getSharedLines = (reminder: Reminder) =>
+    getOrCompute(sharedLinesCache, reminder, () => serializeSharedLines(reminder, now));
+  return [
+    'BEGIN:VCALENDAR',
+    'VERSION:2.0',
+    'PRODID:-//Naalvazhi//EN',
+    ...entries.flatMap((entry) => listEventLines(entry, getSharedLines(entry.reminder))),
+    'END:VCALENDAR',
+    '',
+  ].join(LINE_BREAK);
 }

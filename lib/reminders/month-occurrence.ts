@@ -1,3 +1,4 @@
+import type { Calendar } from '@/lib/calendar/calendar';
 import {
   findDateInMonth,
   listNearbyObservances,
@@ -37,12 +38,13 @@ function chooseObservance(
   if (occurrenceChoice === 'first' || observanceRule !== 'pirannal') {
     return { ...first, selection: 'first' };
   }
-  return nextSankramamAt !== null && second.interval.endsAt > nextSankramamAt
+  return nextSankramamAt !== null && second.interval.endsAt > Date.parse(nextSankramamAt)
     ? { ...first, selection: 'firstBeforeSankramam' }
     : { ...second, selection: 'second' };
 }
 
 function findIntervalOccurrence(
+  calendar: Calendar,
   month: MalayalamMonth,
   rule: ReminderRule,
   kind: IntervalKind,
@@ -57,7 +59,7 @@ function findIntervalOccurrence(
     findDate: getDateFinder(rule),
     place: getBasisPlace(rule, userPlace),
   };
-  const nearbyObservances = listNearbyObservances(month, query);
+  const nearbyObservances = listNearbyObservances(calendar, month, query);
   const [first, second] = nearbyObservances.filter(({ date }) => isDateInRange(date, month));
   if (first && second) return chooseObservance([first, second], month, rule);
   if (first) return { ...first, selection: 'only' };
@@ -75,13 +77,14 @@ export function isRuleMonth(month: MalayalamMonth, { repeat, meMonth }: Reminder
 
 /** Returns the occurrence in `month` of a Malayalam date, Naal or Thidhi rule, if it has one. */
 export function findMonthOccurrence(
+  calendar: Calendar,
   month: MalayalamMonth,
   rule: ReminderRule,
   userPlace: Observer,
 ): Occurrence | null {
   if (!isRuleMonth(month, rule)) return null;
   if (rule.type === 'naal' || rule.type === 'thidhi') {
-    return findIntervalOccurrence(month, rule, rule.type, userPlace);
+    return findIntervalOccurrence(calendar, month, rule, rule.type, userPlace);
   }
   const date = rule.meDay === null ? null : findDateInMonth(month, rule.meDay);
   return date === null ? null : { date };

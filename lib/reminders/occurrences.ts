@@ -51,7 +51,7 @@ function* iterateRepetitions(
     if (rule.gregorianDate) yield* iterateGregorianDates(rule.gregorianDate, range);
   } else {
     for (const month of iterateMalayalamMonths(calendar, range.firstDate)) {
-      const occurrence = findMonthOccurrence(month, rule, place);
+      const occurrence = findMonthOccurrence(calendar, month, rule, place);
       if (occurrence) yield occurrence;
       // Tested last, because the occurrence of a month can precede that month.
       if (month.firstDate > range.lastDate) return;

@@ -18,8 +18,9 @@ const listTitles = ({ reminders }) => reminders.map(({ title }) => title);
 
 it('opens every field of storage version 1', async () => {
   const services = createTestServices();
-  for (const [key, value] of Object.entries(storageV1))
+  for (const [key, value] of Object.entries(storageV1)) {
     services.storage.values.set(key, JSON.stringify(value));
+  }
   const [settings, alertRecords, reminder] = Object.values(storageV1).map(({ data }) => data);
 
   expect(await loadState(services)).toMatchObject({

@@ -8,6 +8,9 @@ import { DAY_MS } from './units';
 /** A civil date as `YYYY-MM-DD`. Lexicographic order is chronological order. */
 export type IsoDate = string;
 
+/** A civil date as a count of days from 1970-01-01, for loops over many dates. */
+export type EpochDay = number;
+
 export interface DateParts {
   year: number;
   /** 1 to 12. */
@@ -49,7 +52,8 @@ export function getDateParts(date: IsoDate): DateParts {
 
 /** Returns the instant of 00:00 UTC on `date`. */
 export function getUtcMidnight(date: IsoDate): number {
-  return Date.parse(date);
+  const { year, month, day } = getDateParts(date);
+  return Date.UTC(year, month - 1, day);
 }
 
 export function getUtcDate(instant: number): IsoDate {
@@ -62,13 +66,21 @@ export function getUtcDate(instant: number): IsoDate {
 }
 
 // Day arithmetic runs in every inner loop, and UTC days have a fixed length, so it avoids moment.
+export function convertToEpochDay(date: IsoDate): EpochDay {
+  return getUtcMidnight(date) / DAY_MS;
+}
+
+export function convertToIsoDate(epochDay: EpochDay): IsoDate {
+  return getUtcDate(epochDay * DAY_MS);
+}
+
 export function addDays(date: IsoDate, dayCount: number): IsoDate {
-  return getUtcDate(getUtcMidnight(date) + dayCount * DAY_MS);
+  return dayCount === 0 ? date : convertToIsoDate(convertToEpochDay(date) + dayCount);
 }
 
 /** Returns `toDate` minus `fromDate` in days. */
 export function countDaysBetween(fromDate: IsoDate, toDate: IsoDate): number {
-  return (getUtcMidnight(toDate) - getUtcMidnight(fromDate)) / DAY_MS;
+  return convertToEpochDay(toDate) - convertToEpochDay(fromDate);
 }
 
 /** Adds calendar months. A day that the resulting month lacks becomes that month's last day. */

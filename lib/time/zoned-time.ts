@@ -1,6 +1,8 @@
 // Hermes caches the process UTC offset, so every conversion takes an explicit IANA zone.
 import moment, { type MomentZone } from 'moment-timezone';
 
+import { getOrCompute } from '@/lib/collections';
+
 import { getUtcDate, getUtcMidnight, type IsoDate } from './iso-date';
 import { getTimeParts, type TimeOfDay, type TimeParts } from './time-of-day';
 import { HOUR_MS, MINUTE_MS } from './units';
@@ -15,8 +17,11 @@ export interface DeviceTime {
   timeZone: string;
 }
 
+// moment normalises the name on every lookup, which costs more than finding the offset.
+const zonesByName = new Map<string, MomentZone | null>();
+
 function getZone(timeZone: string): MomentZone {
-  const zone = moment.tz.zone(timeZone);
+  const zone = getOrCompute(zonesByName, timeZone, () => moment.tz.zone(timeZone));
   if (!zone) throw new RangeError(`timeZone must be an IANA zone name, received "${timeZone}"`);
   return zone;
 }

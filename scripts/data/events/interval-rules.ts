@@ -51,7 +51,7 @@ export function evaluateSolarMonthRule(calendar: Calendar, rule: SolarMonthRule)
   const query = { ...rule, findDate: RECKONINGS[rule.reckoning], place: REFERENCE_PLACE };
 
   return listMonths(calendar, rule.meMonth).map((month) => {
-    const nearbyDates = listNearbyObservances(month, query).map(({ date }) => date);
+    const nearbyDates = listNearbyObservances(calendar, month, query).map(({ date }) => date);
     const datesInMonth = nearbyDates.filter((date) => isDateInRange(date, month));
     const date = datesInMonth.at(rule.choice === 'first' ? 0 : -1);
     return date ? { date } : { date: findNearestDate(nearbyDates, month), isEstimated: true };
@@ -59,7 +59,7 @@ export function evaluateSolarMonthRule(calendar: Calendar, rule: SolarMonthRule)
 }
 
 export function evaluateLunarMonthRule(calendar: Calendar, rule: LunarMonthRule): RuleResult[] {
-  const thidhis = listIntervals(calendar, 'thidhi', calendar);
+  const thidhis = listIntervals(calendar, 'thidhi');
 
   return listSankramams(calendar, rule.meMonth).map((sankramamAt) => {
     const sankramamIndex = findPartitionIndex(thidhis, ({ endsAt }) => endsAt <= sankramamAt);
@@ -70,7 +70,7 @@ export function evaluateLunarMonthRule(calendar: Calendar, rule: LunarMonthRule)
 }
 
 export function evaluateNearestNaalRule(calendar: Calendar, rule: NearestNaalRule): RuleResult[] {
-  const naalDates = listIntervals(calendar, 'naal', calendar)
+  const naalDates = listIntervals(calendar, 'naal')
     .filter(({ index }) => index === rule.naalIndex)
     .map((interval) => findPirannalDate(interval, REFERENCE_PLACE));
 
@@ -80,7 +80,7 @@ export function evaluateNearestNaalRule(calendar: Calendar, rule: NearestNaalRul
 }
 
 export function evaluateEveryThidhiRule(calendar: Calendar, rule: EveryThidhiRule): RuleResult[] {
-  return listIntervals(calendar, 'thidhi', calendar)
+  return listIntervals(calendar, 'thidhi')
     .filter(({ index }) => rule.thidhiIndices.includes(index))
     .map((interval) => ({ date: RECKONINGS[rule.reckoning](interval, REFERENCE_PLACE) }));
 }
