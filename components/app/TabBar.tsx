@@ -8,13 +8,18 @@ import Sun from 'lucide-react-native/icons/sun';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
-import { TAB_BAR_HEIGHT, useContentWidth, useTabBarMargin } from '@/components/ui/layout';
+import {
+  TAB_BAR_HEIGHT,
+  useContentWidth,
+  usePaneWidth,
+  useTabBarMargin,
+} from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useIsKeyboardVisible } from '@/components/ui/use-is-keyboard-visible';
 import { getElement } from '@/lib/collections';
 import { useLocale } from '@/lib/state/hooks';
-import { FLOATING_SHADOW, FONT_SIZES } from '@/lib/theme/tokens';
+import { FLOATING_SHADOW, FONT_SIZES, MAX_CONTENT_WIDTH } from '@/lib/theme/tokens';
 
 export const TAB_NAMES = ['index', 'month', 'search', 'reminders', 'settings'] as const;
 
@@ -34,6 +39,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   const bottom = useTabBarMargin();
   const isKeyboardVisible = useIsKeyboardVisible();
   const maxFontSize = Math.min(useContentWidth() / LABELS_EM_WIDTH, FONT_SIZES.body);
+  const isFullWidth = usePaneWidth() <= MAX_CONTENT_WIDTH;
   if (isKeyboardVisible) return null;
 
   function selectTab(tabIndex: number) {
@@ -44,14 +50,14 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
 
   return (
     <View
-      className="absolute inset-x-0 bottom-0 items-center px-3"
+      className="absolute bottom-0 w-full max-w-content self-center px-3"
       style={{ paddingBottom: bottom }}
     >
       {/* Hides the content that would scroll past in the gap under the bar. */}
-      <View className="absolute inset-x-0 bottom-0 top-1/2 bg-background" />
+      {isFullWidth && <View className="absolute inset-x-0 bottom-0 top-1/2 bg-background" />}
       <View
         role="tablist"
-        className="w-full max-w-content flex-row rounded-panel border border-outline bg-surface p-1"
+        className="flex-row rounded-panel border border-outline bg-surface p-1"
         style={{ height: TAB_BAR_HEIGHT, boxShadow: FLOATING_SHADOW }}
       >
         {TAB_NAMES.map((name, tabIndex) => {

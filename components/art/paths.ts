@@ -7,7 +7,7 @@ function formatPoint([x, y]: Point): string {
 }
 
 /** Angles are in degrees, clockwise from straight up. */
-export function offsetPoint([x, y]: Point, distance: number, angle: number): Point {
+function offsetPoint([x, y]: Point, distance: number, angle: number): Point {
   const radians = (angle * Math.PI) / 180;
   return [x + distance * Math.sin(radians), y - distance * Math.cos(radians)];
 }

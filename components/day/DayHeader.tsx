@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { openLocation } from '@/components/navigation';
 import { DateBadge } from '@/components/ui/DateBadge';
+import { FittedText } from '@/components/ui/FittedText';
 import { Icon } from '@/components/ui/Icon';
 import { useIsSingleColumn } from '@/components/ui/layout';
 import { PagerArrows, type Paging } from '@/components/ui/SwipePager';
@@ -34,9 +35,9 @@ export function DayHeader({ date, paging }: { date: IsoDate; paging: Paging }) {
           <Text weight="semibold">{formatLongDate(locale, date)}</Text>
           <View className="flex-row items-center gap-1">
             <Icon icon={MapPin} color="onSurfaceVariant" size={14} />
-            <Text variant="caption" color="onSurfaceVariant">
+            <FittedText variant="caption" color="onSurfaceVariant" reservedWidth={108}>
               {placeName}
-            </Text>
+            </FittedText>
           </View>
         </View>
       </Touchable>

@@ -66,7 +66,9 @@ export function DayView({ date, onChangeDate, children }: DayViewProps) {
           <SunCard sunTimes={day.sunTimes} />
           <DayReminders date={date} />
           <DayActions day={day} />
-          {day.sunTimes && <DayTimeline day={day} sunTimes={day.sunTimes} />}
+          {day.sunTimes && day.naals.length > 0 && (
+            <DayTimeline day={day} sunTimes={day.sunTimes} />
+          )}
           <DayEvents events={day.events} />
         </View>
       </SwipePager>

@@ -19,12 +19,15 @@ import { joinPhrases, joinSpokenPhrases, type Locale } from '@/lib/i18n/locale';
 import { useLocale } from '@/lib/state/hooks';
 
 function formatPartOfDay(locale: Locale, { startsAt, endsAt }: BirthCandidate, timeZone: string) {
-  if (startsAt !== null && endsAt !== null)
+  if (startsAt !== null && endsAt !== null) {
     return formatTimeRange(locale, startsAt, endsAt, timeZone);
-  if (startsAt !== null)
+  }
+  if (startsAt !== null) {
     return locale.t('finder.from', { time: formatTime(locale, startsAt, timeZone) });
-  if (endsAt !== null)
+  }
+  if (endsAt !== null) {
     return locale.t('almanac.until', { time: formatTime(locale, endsAt, timeZone) });
+  }
   return null;
 }
 

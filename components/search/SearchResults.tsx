@@ -77,8 +77,8 @@ export function SearchResults({ query, category, filters, onReset }: SearchResul
 
   const header = (
     <View className="gap-1 pb-1">
-      {filters}
       {typedDate?.status === 'found' && <TypedDateCard date={typedDate.date} />}
+      {(!typedDate || category !== null) && filters}
       {firstIndex > 0 && (
         <Button
           variant="text"

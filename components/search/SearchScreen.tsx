@@ -6,6 +6,7 @@ import { usePageStyle } from '@/components/ui/layout';
 import { buildOptions } from '@/components/ui/option';
 import { TabTitle } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
+import { useIsKeyboardVisible } from '@/components/ui/use-is-keyboard-visible';
 import { EVENT_CATEGORIES, type EventCategory } from '@/lib/calendar/calendar-event';
 import { useLocale } from '@/lib/state/hooks';
 
@@ -18,6 +19,8 @@ export function SearchScreen() {
   const { paddingHorizontal } = usePageStyle('tabBar');
   const [query, setQuery] = useState('');
   const [category, setCategory] = useState<EventCategory | null>(null);
+  // The title gives up its room, so that results stay visible above the keyboard.
+  const isKeyboardVisible = useIsKeyboardVisible();
   const deferredQuery = useDeferredValue(query);
 
   const filters = (
@@ -32,7 +35,7 @@ export function SearchScreen() {
   return (
     <View className="flex-1">
       <View className="gap-3 pb-2" style={{ paddingHorizontal }}>
-        <TabTitle title={t('tabs.search')} />
+        {isKeyboardVisible ? <View /> : <TabTitle title={t('tabs.search')} />}
         <SearchField label={t('search.placeholder')} query={query} onChange={setQuery} />
       </View>
       <SearchResults

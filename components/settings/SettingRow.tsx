@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 
+import { FittedText } from '@/components/ui/FittedText';
 import { Icon } from '@/components/ui/Icon';
 import { getSelectedLabel, type ChoiceProps, type OptionValue } from '@/components/ui/option';
 import { OptionList } from '@/components/ui/OptionList';
@@ -27,7 +28,11 @@ export function SettingRow({ icon, label, value, onPress }: SettingRowProps) {
       <Icon icon={icon} />
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
         <Text weight="medium">{label}</Text>
-        {value !== undefined && <Text color="onSurfaceVariant">{value}</Text>}
+        {value !== undefined && (
+          <FittedText color="onSurfaceVariant" reservedWidth={92}>
+            {value}
+          </FittedText>
+        )}
       </View>
       <Icon icon={ChevronRight} color="onSurfaceVariant" size={16} />
     </Touchable>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { FittedText } from './FittedText';
 import { Tag } from './Tag';
 import { Text } from './Text';
 
@@ -15,7 +16,9 @@ export function RowText({ title, subtitle, tag, children }: RowTextProps) {
   return (
     <View className="flex-1">
       <View className="flex-row flex-wrap items-center gap-x-2">
-        <Text weight="semibold">{title}</Text>
+        <FittedText weight="semibold" reservedWidth={88}>
+          {title}
+        </FittedText>
         {tag !== undefined && <Tag label={tag} tone="festival" />}
       </View>
       <Text variant="caption" color="onSurfaceVariant">

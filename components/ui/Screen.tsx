@@ -6,12 +6,11 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocale } from '@/lib/state/hooks';
-import { TOUCH_TARGET } from '@/lib/theme/tokens';
-import { getWrappingFontSize } from '@/lib/theme/typography';
 
+import { BarTitle } from './BarTitle';
+import { FittedText } from './FittedText';
 import { IconButton } from './IconButton';
-import { useContentWidth, usePageStyle, type BottomOverlay } from './layout';
-import { Text } from './Text';
+import { usePageStyle, type BottomOverlay } from './layout';
 import { useIsKeyboardVisible } from './use-is-keyboard-visible';
 
 interface PageProps {
@@ -35,12 +34,11 @@ export function Page({ overlay, children, scrollRef }: PageProps) {
 }
 
 export function TabTitle({ title }: { title: string }) {
-  const maxFontSize = getWrappingFontSize(title, useContentWidth());
   return (
     <View className="pt-5">
-      <Text role="heading" variant="headline" weight="bold" maxFontSize={maxFontSize}>
+      <FittedText role="heading" variant="headline" weight="bold" reservedWidth={0}>
         {title}
-      </Text>
+      </FittedText>
     </View>
   );
 }
@@ -70,7 +68,6 @@ interface StackHeaderProps {
 
 export function StackHeader({ title, isModal = false }: StackHeaderProps) {
   const { t } = useLocale();
-  const maxFontSize = getWrappingFontSize(title, useContentWidth() - TOUCH_TARGET);
   return (
     <View className="w-full max-w-content flex-row items-center gap-1 self-center py-2 pl-1 pr-page">
       <IconButton
@@ -79,9 +76,7 @@ export function StackHeader({ title, isModal = false }: StackHeaderProps) {
         color="onSurface"
         onPress={navigateBack}
       />
-      <Text role="heading" variant="title" weight="bold" maxFontSize={maxFontSize}>
-        {title}
-      </Text>
+      <BarTitle title={title} />
     </View>
   );
 }

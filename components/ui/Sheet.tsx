@@ -13,9 +13,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocale } from '@/lib/state/hooks';
 import { PAGE_INSET, SHEET_DURATIONS_MS, TOUCH_TARGET } from '@/lib/theme/tokens';
 
+import { BarTitle } from './BarTitle';
 import { IconButton } from './IconButton';
 import { Overlay, Scrim } from './Overlay';
-import { Text } from './Text';
 
 export interface SheetControl {
   isOpen: boolean;
@@ -72,9 +72,7 @@ function SheetWindow({ isOpen, onClose, title, toolbar, children }: SheetProps) 
           )}
         >
           <View className="flex-row items-center justify-between py-2 pl-page pr-1">
-            <Text role="heading" variant="title" weight="bold">
-              {title}
-            </Text>
+            <BarTitle title={title} />
             <IconButton icon={X} label={t('common.close')} color="onSurface" onPress={onClose} />
           </View>
           {toolbar && <View className="px-page pb-3">{toolbar}</View>}

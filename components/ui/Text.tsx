@@ -7,7 +7,7 @@ import { useTheme } from '@/lib/theme/theme-context';
 import { FONT_FAMILIES, FONT_SIZES, type ColorName } from '@/lib/theme/tokens';
 import { getFontMetrics } from '@/lib/theme/typography';
 
-interface TextProps extends Omit<NativeTextProps, 'className'> {
+export interface TextProps extends Omit<NativeTextProps, 'className'> {
   children: ReactNode;
   variant?: keyof typeof FONT_SIZES;
   weight?: keyof typeof FONT_FAMILIES;

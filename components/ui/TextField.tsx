@@ -21,7 +21,7 @@ export function TextField({ label, error, hint, ...inputProps }: TextFieldProps)
       <View
         className={clsx('rounded-field border bg-surface', error ? 'border-error' : restingBorder)}
       >
-        <View aria-hidden className="px-3 pt-1.5">
+        <View aria-hidden className="pointer-events-none px-3 pt-1.5">
           <Text variant="caption" color="onSurfaceVariant">
             {label}
           </Text>
