@@ -1,6 +1,5 @@
 import { useSyncExternalStore } from 'react';
 import { Button, Modal, Text, View } from 'react-native';
-
 import { PALETTES } from '@/lib/theme/tokens';
 
 import type { FakeAdProvider } from './fakes/ad-provider';

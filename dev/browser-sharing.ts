@@ -1,5 +1,4 @@
 import { getDocumentAsync } from 'expo-document-picker';
-
 import type { SharingService } from '@/lib/services/services';
 
 /** Stands in for the share sheet with the browser's dialog, download and file chooser. */

@@ -4,7 +4,6 @@ import '../global.css';
 
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
-
 import { App } from '@/components/app/App';
 import { readBundledData, validateCalendarData } from '@/lib/calendar/bundled-calendar';
 import type { Services } from '@/lib/services/services';

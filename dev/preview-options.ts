@@ -1,5 +1,4 @@
 import { z } from 'zod';
-
 import { LANGUAGES } from '@/lib/i18n/language';
 import { THEME_PREFERENCES } from '@/lib/settings/settings';
 

@@ -5,7 +5,6 @@ import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import sirv from 'sirv';
-
 import { launchChromium } from '@/scripts/chromium';
 
 import type { PreviewOptions } from '../preview-options';
@@ -16,11 +15,10 @@ export type Preview = Awaited<ReturnType<typeof startPreview>>;
 /** 11:00 in Kerala on the day of Makaravilakku. */
 const DEFAULT_OPTIONS: PreviewOptions = { now: '2027-01-14T05:30:00Z', zone: 'Asia/Kolkata' };
 
-/** Builds the browser preview, serves it on loopback and launches Chromium. */
-export async function startPreview(mode: 'development' | 'production') {
+/** Makes a production build of the browser preview, serves it on loopback and launches Chromium. */
+export async function startPreview() {
   const outputDirectory = mkdtempSync(join(tmpdir(), 'naalvazhi-preview-'));
-  const modeFlags = mode === 'development' ? ['--dev'] : [];
-  runExpo(['export', ...modeFlags, '--platform', 'web', '--output-dir', outputDirectory, 'dev']);
+  runExpo(['export', '--platform', 'web', '--output-dir', outputDirectory, 'dev']);
 
   const server = createServer(sirv(outputDirectory, { single: true, maxAge: 3600 }));
   await once(server.listen(0, '127.0.0.1'), 'listening');

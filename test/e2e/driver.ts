@@ -11,7 +11,8 @@ export function createDriver(page, locale) {
     names: locale.names,
     press: (label) => findControl(label).click(),
     enterText: (label, text) => findControl(label).fill(text),
-    selectOption: (label, option) => findControl(label).selectOption({ label: option }),
+    selectOption: (label, option) =>
+      page.getByLabel(label, { exact: true }).selectOption({ label: option }),
     waitForText: (text) => page.getByText(text).filter({ visible: true }).first().waitFor(),
     async chooseFile(label, content) {
       const [fileChooser] = await Promise.all([

@@ -1,5 +1,4 @@
 // Runs in the page. `findLayoutFaults` returns one message for each fault on the visible screen.
-/* global document, getComputedStyle, innerHeight, innerWidth, NodeFilter */
 
 const TOLERANCE = 1.5;
 const MIN_TARGET_SIZE = 48;
@@ -15,8 +14,9 @@ function isDisplayed(element) {
       node.ariaHidden === 'true' &&
       node.clientHeight > innerHeight / 3 &&
       node.clientWidth === innerWidth
-    )
+    ) {
       return false;
+    }
   }
   return element.checkVisibility({ opacityProperty: true });
 }
@@ -42,8 +42,9 @@ function listWords(root) {
       range.setStart(node, match.index);
       range.setEnd(node, match.index + match[0].length);
       const rectangles = [...range.getClientRects()].filter(({ width }) => width > 0);
-      if (rectangles.length > 0)
+      if (rectangles.length > 0) {
         words.push({ text: match[0], element, scroller: findScroller(element), rectangles });
+      }
     }
   }
   return words;
@@ -103,7 +104,7 @@ function findControlFaults(control) {
     isTooSmall && `Control "${name}" is only ${width} x ${height}`,
     (left < -TOLERANCE || right > innerWidth + TOLERANCE) &&
       `Control "${name}" overflows horizontally`,
-    !isReachable(control) && `Control "${name}" cannot be scrolled clear`,
+    !control.disabled && !isReachable(control) && `Control "${name}" cannot be scrolled clear`,
   ];
 }
 

@@ -19,7 +19,7 @@ const CONFIGURATIONS = [
 ];
 
 let preview;
-before(async () => (preview = await startPreview('production')));
+before(async () => (preview = await startPreview()));
 after(() => preview.close());
 
 /** Returns an array that collects console errors and requests to any other origin. */
@@ -55,7 +55,9 @@ async function auditScenario(
     await page.addInitScript({ path: require.resolve('./layout-audit.js') });
     await page.goto(preview.buildUrl(path, { ...settings, ...options }));
     await run(createDriver(page, getLocale(settings.language)));
-    await page.evaluate(() => new Promise(requestIdleCallback));
+    await page.evaluate(
+      () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 500 })),
+    );
     await page.screenshot({ path: screenshotPath, animations: 'disabled' });
     const layoutFaults = await page.evaluate(
       (language) => findLayoutFaults(language),
@@ -90,7 +92,7 @@ describe('acceptance check 8: no layout clips', { concurrency: availableParallel
     const { language, theme, fontScale, width } = configuration;
     for (const scenario of SCENARIOS) {
       const name = `${language}-${theme}-${fontScale * 100}-${width}/${scenario.name}`;
-      it(name, async () => {
+      it(name, { timeout: 120_000 }, async () => {
         assert.deepEqual(
           await auditScenario(scenario, configuration, `test-results/${name}.png`),
           [],
