@@ -12,6 +12,7 @@ import { getCivilDate } from '@/lib/time/zoned-time';
 import { browserSharing } from './browser-sharing';
 import type { FakeAdProvider } from './fakes/ad-provider';
 import { createFakeServices } from './fakes/services';
+import { emulatePhoneInput } from './preview-input';
 import { readPreviewOptions, type PreviewOptions } from './preview-options';
 import { buildSampleReminders } from './sample-reminders';
 
@@ -70,9 +71,7 @@ export function createPreviewServices(adProvider: FakeAdProvider): Services {
     fault === 'load' || (fault === 'save' && operation === 'writeEntries');
   if (fault === 'unreadable') fakes.storage.values.set('reminder:unreadable', '{');
 
-  window.addEventListener('keydown', ({ key, shiftKey }) => {
-    if (key === 'Backspace' && shiftKey) fakes.appHost.pressBack();
-  });
+  emulatePhoneInput(fakes.appHost.pressBack);
 
   const isScenario = Object.keys(options).length > 0;
   return {

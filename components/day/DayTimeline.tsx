@@ -45,11 +45,14 @@ function NowLine({ sunTimes }: { sunTimes: DaySunTimes }) {
   );
 }
 
-export function DayTimeline({ day, sunTimes }: { day: DayDetails; sunTimes: DaySunTimes }) {
+export function DayTimeline({ day }: { day: DayDetails }) {
   const locale = useLocale();
   const { t } = locale;
   const { timeZone } = useSetting('place');
   const isToday = day.date === useToday();
+  const { sunTimes } = day;
+  if (!sunTimes || day.naals.length === 0) return null;
+
   const night = getTimelineSpan(sunTimes, sunTimes.sunset, sunTimes.nextSunrise);
   const rahu = getTimelineSpan(sunTimes, sunTimes.rahuStart, sunTimes.rahuEnd);
   const gulika = getTimelineSpan(sunTimes, sunTimes.gulikaStart, sunTimes.gulikaEnd);

@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Columns } from '@/components/ui/Field';
@@ -46,6 +46,8 @@ interface DayViewProps {
 export function DayView({ date, onChangeDate, children }: DayViewProps) {
   const calendar = useCalendar();
   const day = getDayDetails(calendar, date, useSetting('place'), useSetting('hijriOffset'));
+  // The timeline and the events are lower on the page, so they follow the rest of a new day.
+  const deferredDay = useDeferredValue(day);
   const paging: Paging = {
     onPrevious: date > calendar.firstDate ? () => onChangeDate(addDays(date, -1)) : null,
     onNext: date < calendar.lastDate ? () => onChangeDate(addDays(date, 1)) : null,
@@ -66,10 +68,8 @@ export function DayView({ date, onChangeDate, children }: DayViewProps) {
           <SunCard sunTimes={day.sunTimes} />
           <DayReminders date={date} />
           <DayActions day={day} />
-          {day.sunTimes && day.naals.length > 0 && (
-            <DayTimeline day={day} sunTimes={day.sunTimes} />
-          )}
-          <DayEvents events={day.events} />
+          <DayTimeline day={deferredDay} />
+          <DayEvents events={deferredDay.events} />
         </View>
       </SwipePager>
     </View>

@@ -52,7 +52,13 @@ export function NaalFinder({ rule, onChange }: RuleFieldProps) {
   const isDeath = rule.observanceRule === 'sraddham';
 
   function applyAlmanac({ meMonth, naalIndex, thidhiIndex }: BirthAlmanac) {
-    onChange({ meMonth, naalIndex, thidhiIndex });
+    // A date of birth means a pirannal, whose rule differs from that of "Other".
+    onChange({
+      meMonth,
+      naalIndex,
+      thidhiIndex,
+      observanceRule: isDeath ? 'sraddham' : 'pirannal',
+    });
     sheet.control.onClose();
   }
 

@@ -40,7 +40,9 @@ function DayField({ rule, onChange }: RuleFieldProps) {
       options={buildOptions(listIntegers(1, INTERVAL_COUNTS[kind]), (index) =>
         getQualifiedIntervalName(locale, kind, index),
       )}
-      onChange={(index) => onChange({ [`${kind}Index`]: index })}
+      onChange={(index) =>
+        onChange(kind === 'naal' ? { naalIndex: index } : { thidhiIndex: index })
+      }
     />
   );
 }

@@ -38,6 +38,8 @@ export function NoteField({ note, onChange }: { note: string; onChange(note: str
   return (
     <TextField
       multiline
+      // The field grows instead, and iOS scrolls the page to keep the caret visible.
+      scrollEnabled={false}
       label={t('editor.note')}
       value={note}
       hint={isAtLimit(note, truncateNote) ? limitHint : undefined}

@@ -4,11 +4,10 @@ import { OptionList } from '@/components/ui/OptionList';
 import { SearchField } from '@/components/ui/SearchField';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { groupByKey } from '@/lib/collections';
 import { getTownName } from '@/lib/i18n/format-place';
 import type { Place } from '@/lib/places/place';
-import { getTownPlace, searchTowns } from '@/lib/places/towns';
-import { useLocale } from '@/lib/state/hooks';
+import { getTownPlace, groupTownsByRegion, searchTowns } from '@/lib/places/towns';
+import { useDeviceTime, useLocale } from '@/lib/state/hooks';
 
 interface TownListProps {
   selectedName: string;
@@ -18,8 +17,9 @@ interface TownListProps {
 export function TownList({ selectedName, onSelect }: TownListProps) {
   const locale = useLocale();
   const { t } = locale;
+  const { timeZone } = useDeviceTime();
   const [query, setQuery] = useState('');
-  const townsByRegion = groupByKey(searchTowns(useDeferredValue(query)), ({ region }) => region);
+  const townsByRegion = groupTownsByRegion(searchTowns(useDeferredValue(query)), timeZone);
 
   return (
     <>

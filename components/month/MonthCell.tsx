@@ -87,16 +87,15 @@ export function MonthCell({
           <Moon thidhiIndex={thidhiIndex} size={labelSize * CORNER_RATIO} />
         )}
       </View>
-      <View className="-my-1">
-        <Text
-          variant="headline"
-          weight="bold"
-          color={isHoliday ? 'holiday' : 'onSurface'}
-          maxFontSize={labelSize * DAY_NUMBER_RATIO}
-        >
-          {getDateParts(day.date).day}
-        </Text>
-      </View>
+      <Text
+        style={{ marginVertical: -4 }}
+        variant="headline"
+        weight="bold"
+        color={isHoliday ? 'holiday' : 'onSurface'}
+        maxFontSize={labelSize * DAY_NUMBER_RATIO}
+      >
+        {getDateParts(day.date).day}
+      </Text>
       <Text variant="caption" color="onSurfaceVariant" maxFontSize={labelSize}>
         {naalIndex ? getElement(locale.names.shortNaals, naalIndex - 1) : MISSING_VALUE}
       </Text>

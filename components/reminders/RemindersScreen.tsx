@@ -5,13 +5,14 @@ import { View } from 'react-native';
 
 import { BellIllustration } from '@/components/art/illustrations';
 import { openNewReminder } from '@/components/navigation';
-import { CardSegment } from '@/components/ui/Card';
+import { CardSegment, type SegmentPosition } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FloatingButton } from '@/components/ui/FloatingButton';
 import { usePageStyle } from '@/components/ui/layout';
 import { Page, TabTitle } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/Section';
-import { listUpcomingReminders } from '@/lib/reminders/agenda';
+import { useRowLimit } from '@/components/ui/use-row-limit';
+import { listUpcomingReminders, type UpcomingReminder } from '@/lib/reminders/agenda';
 import type { Reminder } from '@/lib/reminders/reminder';
 import { useAgendaSource, useLocale, useToday } from '@/lib/state/hooks';
 
@@ -21,10 +22,31 @@ import { NextReminderCard } from './NextReminderCard';
 import { ReminderRow } from './ReminderRow';
 import { SwipeToDelete } from './SwipeToDelete';
 
+interface ReminderListItemProps extends UpcomingReminder, SegmentPosition {
+  onDelete(reminder: Reminder): void;
+}
+
+function ReminderListItem({
+  reminder,
+  nextDate,
+  isFirst,
+  isLast,
+  onDelete,
+}: ReminderListItemProps) {
+  return (
+    <CardSegment isFirst={isFirst} isLast={isLast}>
+      <SwipeToDelete onDelete={() => onDelete(reminder)}>
+        <ReminderRow reminder={reminder} nextDate={nextDate} />
+      </SwipeToDelete>
+    </CardSegment>
+  );
+}
+
 export function RemindersScreen() {
   const { t } = useLocale();
   const pageStyle = usePageStyle('tabBarAndButton');
   const rows = listUpcomingReminders(useAgendaSource(), useToday());
+  const { rowLimit, pagingProps } = useRowLimit(rows.length);
   const [reminderToDelete, setReminderToDelete] = useState<Reminder | null>(null);
   const addAction = { label: t('reminders.add'), icon: Plus, onPress: openNewReminder };
 
@@ -57,16 +79,18 @@ export function RemindersScreen() {
   return (
     <View className="flex-1">
       <FlashList
-        data={rows}
+        data={rows.slice(0, rowLimit)}
         keyExtractor={({ reminder }) => reminder.id}
-        renderItem={({ item: { reminder, nextDate }, index }) => (
-          <CardSegment isFirst={index === 0} isLast={index === rows.length - 1}>
-            <SwipeToDelete onDelete={() => setReminderToDelete(reminder)}>
-              <ReminderRow reminder={reminder} nextDate={nextDate} />
-            </SwipeToDelete>
-          </CardSegment>
+        renderItem={({ item, index }) => (
+          <ReminderListItem
+            {...item}
+            isFirst={index === 0}
+            isLast={index === rows.length - 1}
+            onDelete={setReminderToDelete}
+          />
         )}
         ListHeaderComponent={header}
+        {...pagingProps}
         contentContainerStyle={pageStyle}
         maintainVisibleContentPosition={{ disabled: true }}
       />

@@ -1,5 +1,5 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -16,8 +16,6 @@ function renderDeleteAction() {
 /** Calls `onDelete` after a swipe to the left. The editor has a button for the same action. */
 export function SwipeToDelete({ onDelete, children }: { onDelete(): void; children: ReactNode }) {
   const swipeableRef = useRef<SwipeableMethods>(null);
-  // Prevents the release at the end of a swipe from also pressing the row.
-  const [isSwiping, setIsSwiping] = useState(false);
 
   function handleOpen() {
     // The row closes at once, because the list recycles it for another reminder.
@@ -29,14 +27,10 @@ export function SwipeToDelete({ onDelete, children }: { onDelete(): void; childr
     <Swipeable
       ref={swipeableRef}
       renderRightActions={renderDeleteAction}
-      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
-      onSwipeableWillClose={() => setIsSwiping(false)}
       onSwipeableWillOpen={handleOpen}
       overshootRight={false}
     >
-      <View className="bg-surface" style={{ pointerEvents: isSwiping ? 'none' : 'auto' }}>
-        {children}
-      </View>
+      <View className="bg-surface">{children}</View>
     </Swipeable>
   );
 }

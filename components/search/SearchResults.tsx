@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { CardSegment } from '@/components/ui/Card';
 import { usePageStyle } from '@/components/ui/layout';
 import { SectionTitle } from '@/components/ui/Section';
+import { useRowLimit } from '@/components/ui/use-row-limit';
 import type { CalendarEvent, EventCategory } from '@/lib/calendar/calendar-event';
 import { findPartitionIndex } from '@/lib/collections';
 import { getEventNameIndex, searchEvents } from '@/lib/events/search-events';
@@ -19,10 +20,7 @@ import { isSameMonth } from '@/lib/time/iso-date';
 import { NoResults } from './NoResults';
 import { TypedDateCard } from './TypedDateCard';
 
-/** The list grows by pages, because its layout cost is proportional to its length. */
-const LATER_PAGE_SIZE = 60;
-const EARLIER_PAGE_SIZE = 4;
-const INITIAL_PAGES = { earlierCount: 0, laterCount: LATER_PAGE_SIZE };
+const FIRST_EARLIER_ROW_COUNT = 4;
 
 interface ResultRowProps {
   event: CalendarEvent;
@@ -61,19 +59,20 @@ export function SearchResults({ query, category, filters, onReset }: SearchResul
   const listRef = useRef<FlashListRef<CalendarEvent>>(null);
 
   const searchKey = `${category} ${query}`;
-  const [pages, setPages] = useState({ searchKey, ...INITIAL_PAGES });
-  if (pages.searchKey !== searchKey) setPages({ searchKey, ...INITIAL_PAGES });
+  const [earlier, setEarlier] = useState({ searchKey, rowCount: 0 });
+  const earlierCount = earlier.searchKey === searchKey ? earlier.rowCount : 0;
 
   // Builds the index once the screen is visible, so that the first keystroke does not wait for it.
   useEffect(() => void getEventNameIndex(calendar), [calendar]);
-  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [searchKey]);
+  useEffect(() => void listRef.current?.scrollToTop({ animated: false }), [searchKey]);
 
   const typedDate = parseTypedDate(calendar, query, today);
   const matches = searchEvents(calendar, { query, category, fromDate: today });
   const upcomingIndex = findPartitionIndex(matches, ({ date }) => date < today);
   const anchorIndex = upcomingIndex < matches.length ? upcomingIndex : 0;
-  const firstIndex = Math.max(0, anchorIndex - pages.earlierCount);
-  const events = matches.slice(firstIndex, anchorIndex + pages.laterCount);
+  const firstIndex = Math.max(0, anchorIndex - earlierCount);
+  const { rowLimit, pagingProps } = useRowLimit(matches.length - anchorIndex, searchKey);
+  const events = matches.slice(firstIndex, anchorIndex + rowLimit);
 
   const header = (
     <View className="gap-1 pb-1">
@@ -85,7 +84,7 @@ export function SearchResults({ query, category, filters, onReset }: SearchResul
           icon={History}
           label={t('search.showEarlier')}
           onPress={() =>
-            setPages({ ...pages, earlierCount: 2 * pages.earlierCount + EARLIER_PAGE_SIZE })
+            setEarlier({ searchKey, rowCount: 2 * earlierCount + FIRST_EARLIER_ROW_COUNT })
           }
         />
       )}
@@ -101,11 +100,7 @@ export function SearchResults({ query, category, filters, onReset }: SearchResul
       )}
       ListHeaderComponent={header}
       ListEmptyComponent={<NoResults typedDate={typedDate} onReset={onReset} />}
-      onEndReached={() => {
-        if (events.at(-1) === matches.at(-1)) return;
-        setPages({ ...pages, laterCount: pages.laterCount + LATER_PAGE_SIZE });
-      }}
-      onEndReachedThreshold={2}
+      {...pagingProps}
       contentContainerStyle={pageStyle}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -59,7 +59,7 @@ export function BackupScreen() {
   const scrollRef = useRef<ScrollView>(null);
 
   // With large text the notice can be above the visible part of the page.
-  useEffect(() => scrollRef.current?.scrollTo({ y: 0 }), [status]);
+  useEffect(() => void scrollRef.current?.scrollTo({ y: 0 }), [status]);
 
   return (
     <StackScreen title={t('backup.title')} scrollRef={scrollRef}>

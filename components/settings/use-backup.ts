@@ -21,6 +21,8 @@ export type BackupStatus =
 
 const IDLE: BackupStatus = { type: 'idle' };
 
+const importICalendar = () => import('@/lib/reminders/icalendar');
+
 export function useBackup() {
   const { requestAlertPermission, services, store } = useRuntime();
   const { clock, sharing } = services;
@@ -39,7 +41,7 @@ export function useBackup() {
   }
 
   async function exportCalendar(): Promise<BackupStatus> {
-    const { serializeICalendar } = await import('@/lib/reminders/icalendar');
+    const { serializeICalendar } = await importICalendar();
     const content = serializeICalendar(source, today, clock.getNow());
     if (content === null) return { type: 'failed', reason: 'nothingToExport' };
     await sharing.shareFile({ name: `naalvazhi-${today}.ics`, mimeType: 'text/calendar', content });

@@ -35,7 +35,7 @@ export function DateFields({ date, range, onChange }: DateFieldsProps) {
   return (
     <View className="gap-1">
       <View className={clsx('gap-2', isRow && 'flex-row')}>
-        <View className={isRow ? 'flex-[2]' : 'flex-none'}>
+        <View className={isRow ? 'flex-[2]' : 'shrink-0'}>
           <SelectField
             label={locale.t('date.day')}
             value={parts.day}
@@ -43,7 +43,7 @@ export function DateFields({ date, range, onChange }: DateFieldsProps) {
             onChange={(day) => changeParts({ day })}
           />
         </View>
-        <View className={isRow ? 'flex-[3]' : 'flex-none'}>
+        <View className={isRow ? 'flex-[3]' : 'shrink-0'}>
           <SelectField
             label={locale.t('date.month')}
             value={parts.month}
@@ -53,7 +53,7 @@ export function DateFields({ date, range, onChange }: DateFieldsProps) {
             onChange={(month) => changeParts({ month })}
           />
         </View>
-        <View className={isRow ? 'flex-[2]' : 'flex-none'}>
+        <View className={isRow ? 'flex-[2]' : 'shrink-0'}>
           <SelectField
             label={locale.t('date.year')}
             value={parts.year}

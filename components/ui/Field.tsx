@@ -16,7 +16,7 @@ export function Columns({ children }: { children: ReactNode }) {
   return (
     <View className={clsx('gap-3', !isSingleColumn && 'flex-row')}>
       {Children.map(Children.toArray(children), (child) => (
-        <View className={isSingleColumn ? 'flex-none' : 'flex-1'}>{child}</View>
+        <View className={isSingleColumn ? 'shrink-0' : 'flex-1'}>{child}</View>
       ))}
     </View>
   );

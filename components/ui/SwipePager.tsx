@@ -53,10 +53,12 @@ export function SwipePager({ pageKey, onPrevious, onNext, children }: SwipePager
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onUpdate(({ translationX }) => {
+      'worklet';
       const hasPage = (translationX > 0 ? onPrevious : onNext) !== null;
       offset.set(hasPage ? translationX : translationX * EDGE_RESISTANCE);
     })
     .onEnd(({ translationX, velocityX }, isCompleted) => {
+      'worklet';
       const distance = translationX + velocityX * PROJECTION_SECONDS;
       const changePage = distance > 0 ? onPrevious : onNext;
       if (isCompleted && changePage && Math.abs(distance) >= COMMIT_DISTANCE) {

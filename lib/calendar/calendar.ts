@@ -37,13 +37,14 @@ export function createCalendar({ days, events }: CalendarData): Calendar {
   const eventsBySeriesId = new Map<string, CalendarEvent[]>();
 
   function readRecord(epochDay: EpochDay): DayRecord | null {
-    const date = convertToIsoDate(epochDay);
-    let day = days[epochDay - firstDay];
-    // A missing record shifts the indices of the later ones.
-    if (day?.gregorianDate !== date) {
-      day = days[findPartitionIndex(days, ({ gregorianDate }) => gregorianDate < date)];
+    const indexedDay = days[epochDay - firstDay];
+    if (isDayRecord(indexedDay) && convertToEpochDay(indexedDay.gregorianDate) === epochDay) {
+      return indexedDay;
     }
-    return day?.gregorianDate === date && isDayRecord(day) ? day : null;
+    // A missing record shifts the indices of the later ones.
+    const date = convertToIsoDate(epochDay);
+    const day = days[findPartitionIndex(days, ({ gregorianDate }) => gregorianDate < date)];
+    return isDayRecord(day) && day.gregorianDate === date ? day : null;
   }
 
   function getRecordByDay(epochDay: EpochDay): DayRecord | null {

@@ -96,6 +96,10 @@ it.each(['festival', 'publicHoliday'])('lists Thiruvonam under %s', (category) =
   expect(listSeriesIds('thiruvonam', category)).toEqual(['thiruvonam']);
 });
 
+it.each(['holidays 2027', 'പൊതു അവധി 2027'])('lists the public holidays for "%s"', (query) => {
+  expect(runSearch(query)).toEqual(runSearch('2027', 'publicHoliday'));
+});
+
 it('excludes other categories', () => {
   expect(listSeriesIds('vishu', 'religious')).toEqual([]);
 });

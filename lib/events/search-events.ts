@@ -15,6 +15,8 @@ export interface EventQuery {
   fromDate: IsoDate;
 }
 
+const HOLIDAY_QUERY = /^(public|government|പൊതു)?(holidays?|അവധി.*)$/;
+
 const nameIndexes = new WeakMap<Calendar, NameIndex<CalendarEvent>>();
 
 /** Returns the index of distinct event names, which is built on first use. */
@@ -49,6 +51,9 @@ export function searchEvents(
       : { firstDate, lastDate: calendar.lastDate },
   );
   if (nameTokens.length === 0) return events.filter((event) => isInCategory(event, category));
+  if (HOLIDAY_QUERY.test(nameTokens.join(''))) {
+    return events.filter((event) => event.isPublicHoliday && isInCategory(event, category));
+  }
 
   const matches = getEventNameIndex(calendar).findMatches(nameTokens);
   const names = new Set(matches.map(({ nameEn }) => nameEn));

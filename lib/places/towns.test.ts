@@ -3,7 +3,7 @@ import { getUtcOffset } from '@/lib/time/zoned-time';
 
 import { REFERENCE_PLACE } from './place';
 import { searchTimeZones } from './time-zones';
-import { TOWNS, findNearbyTown, getTownPlace, searchTowns } from './towns';
+import { TOWNS, findNearbyTown, getTownPlace, groupTownsByRegion, searchTowns } from './towns';
 
 // prettier-ignore
 const DISTRICTS = [
@@ -34,6 +34,15 @@ it.each([
   ['ഖത്തർ', 'Doha'],
 ])('finds "%s" as %s', (query, name) => {
   expect(searchTowns(query).map((town) => town.name)).toEqual([name]);
+});
+
+it('lists the Gulf first on a phone in Dubai', () => {
+  expect([...groupTownsByRegion(TOWNS, 'Asia/Dubai').keys()]).toEqual([
+    'gulf',
+    'kerala',
+    'india',
+    'world',
+  ]);
 });
 
 it('finds no town near a remote position', () => {

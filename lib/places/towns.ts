@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
 import townRecords from '@/assets/data/places.json';
-import { findMinimum } from '@/lib/collections';
+import { findMinimum, groupByKey } from '@/lib/collections';
 import { createNameIndex, type NameIndex } from '@/lib/text/name-index';
 import { tokenizeText } from '@/lib/text/normalize-text';
 
-import { placeSchema, type Coordinates, type Place } from './place';
+import { isIndianTimeZone, placeSchema, type Coordinates, type Place } from './place';
 
 const townSchema = placeSchema.omit({ source: true }).extend({
   // A test checks every zone name; checking here would unpack each zone at start-up.
@@ -29,6 +29,17 @@ let townIndex: NameIndex<Town> | undefined;
 export function searchTowns(query: string): Town[] {
   townIndex ??= createNameIndex(TOWNS, ({ name, nameMl, aliases }) => [name, nameMl, ...aliases]);
   return townIndex.findMatches(tokenizeText(query));
+}
+
+/** Outside India, the towns in `deviceTimeZone` and their region come first. */
+export function groupTownsByRegion(
+  towns: Town[],
+  deviceTimeZone: string,
+): Map<Town['region'], Town[]> {
+  const isLocal = ({ timeZone }: Town) =>
+    timeZone === deviceTimeZone && !isIndianTimeZone(timeZone);
+  const orderedTowns = [...towns.filter(isLocal), ...towns.filter((town) => !isLocal(town))];
+  return groupByKey(orderedTowns, ({ region }) => region);
 }
 
 export function findTown(name: string): Town | undefined {

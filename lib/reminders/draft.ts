@@ -139,7 +139,7 @@ export function findDraftOccurrences(
   draft: RuleDraft,
   limit: number,
 ): Occurrence[] {
-  const isAnchored = draft.repeat === 'once' && draft.type !== 'gregorian';
+  const isAnchored = draft.repeat === 'once' && draft.type !== 'gregorian' && !draft.resolvedDate;
   const fromDate = isAnchored && draft.anchorDate > today ? draft.anchorDate : today;
   const rule = buildRule(draft);
   const query = { fromDate, place, limit };

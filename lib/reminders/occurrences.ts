@@ -63,9 +63,10 @@ function* iterateRepetitions(
 function getResolvedOccurrence(calendar: Calendar, rule: ReminderRule): Occurrence | null {
   const date = rule.type === 'gregorian' ? rule.gregorianDate : rule.resolvedDate;
   if (!date) return null;
+  if (rule.type !== 'event' || !rule.seriesId) return { date };
 
   // A later release can correct an event's date, so the nearest event of the series is used.
-  const events = rule.seriesId ? calendar.listSeriesEvents(rule.seriesId) : [];
+  const events = calendar.listSeriesEvents(rule.seriesId);
   const event = findMinimum(events, (candidate) =>
     Math.abs(countDaysBetween(date, candidate.date)),
   );

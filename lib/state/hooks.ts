@@ -1,4 +1,4 @@
-import { createContext, use } from 'react';
+import { createContext, use, useDeferredValue } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import type { Calendar } from '@/lib/calendar/calendar';
@@ -52,10 +52,11 @@ export function useDeviceTime(): DeviceTime {
   return useAppSelector((state) => state.session.deviceTime);
 }
 
+/** The reminders are deferred, so that a save does not wait for every list to find its dates. */
 export function useAgendaSource(): AgendaSource {
   const calendar = useCalendar();
   const place = useSetting('place');
-  const reminders = useAppSelector((state) => state.reminders);
+  const reminders = useDeferredValue(useAppSelector((state) => state.reminders));
   return { calendar, place, reminders };
 }
 

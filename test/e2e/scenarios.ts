@@ -48,6 +48,10 @@ export const SCENARIOS = [
   ['day-out-of-range', '/day/1999-01-01', {}, waitForMessage('day.outOfRangeTitle')],
   ['month', '/month', { reminders: 4 }, waitForMessage('day.reminders')],
   ['month-long-names', '/month', { now: '2027-08-15T05:30:00Z', reminders: 50 }, waitForMessage('day.reminders')],
+  ['month-swiped', '/month', {}, async ({ page, names, swipeLeft, waitForText }) => {
+    await swipeLeft(page.getByTestId('month-cell').nth(8));
+    await waitForText(`${names.months[1]} 2027`);
+  }],
   ['month-picker', '/month', {}, async ({ names, press, waitForText, t }) => {
     await press(`${names.months[0]} 2027`);
     await waitForText(t('month.choose'));
@@ -82,6 +86,7 @@ export const SCENARIOS = [
   ['location', '/location', {}, waitForMessage('region.gulf')],
   ['location-denied', '/location', { position: 'denied' }, pressThrough('location.usePosition', 'positionFailure.denied')],
   ['location-blocked', '/location', { position: 'blocked' }, pressThrough('location.usePosition', 'positionFailure.blocked')],
+  ['location-services-off', '/location', { position: 'servicesOff' }, pressThrough('location.usePosition', 'positionFailure.servicesOff')],
   ['location-locating', '/location', { position: 'timedOut' }, pressThrough('location.usePosition', 'location.locating')],
   ['location-coordinates', '/location', {}, pressThrough('location.coordinates', 'location.useCoordinates', 'location.timeZone')],
   ['location-zones', '/location', {}, async ({ press, waitForText, t }) => {
@@ -99,6 +104,7 @@ export const SCENARIOS = [
     await press(t('settings.hijriOffset'));
     await waitForText('+2');
   }],
+  ['settings-alert-time', '/settings', {}, pressThrough('settings.defaultAlertTime', 'time.minute')],
   ['check-alerts', '/check-alerts', { reminders: 4 }, pressThrough('alertCheck.sendTest', 'alertCheck.testSent')],
   ['check-alerts-denied', '/check-alerts', { alerts: 'denied' }, pressThrough('alertCheck.sendTest', 'alertCheck.testDenied')],
   ['backup-preview', '/backup', {}, restoreFile(JSON.stringify(backupV1), 'backup.previewTitle')],

@@ -16,7 +16,7 @@ export const settingsMessages = {
   theme: { system: 'System', light: 'Light', dark: 'Dark' },
   location: {
     title: 'Location',
-    current: 'Current location',
+    current: 'Times are shown for this place.',
     usePosition: 'Use my position',
     locating: 'Finding your position…',
     privacy: 'Your position is read once and never leaves this phone.',

@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const reminderMessages: Translation<typeof englishMessages> = {
   reminders: {
-    add: 'പുതിയത് ചേർക്കുക',
+    add: 'ചേർക്കുക',
     all: 'എല്ലാ റിമൈൻഡറുകളും',
     next: 'അടുത്തത്',
     nextAlert: 'അറിയിപ്പ്: {{date}} {{time}}',
@@ -74,7 +74,7 @@ export const reminderMessages: Translation<typeof englishMessages> = {
     discardTitle: 'മാറ്റങ്ങൾ ഒഴിവാക്കട്ടേ?',
     discardBody: 'നിങ്ങൾ നൽകിയ വിവരങ്ങൾ സേവ് ചെയ്തിട്ടില്ല.',
     discard: 'ഒഴിവാക്കുക',
-    keepEditing: 'തുടരുക',
+    keepEditing: 'ഒഴിവാക്കേണ്ട',
   },
   titleExample: {
     pirannal: 'അമ്മയുടെ പിറന്നാൾ',

@@ -19,7 +19,7 @@ export const settingsMessages: Translation<typeof englishMessages> = {
   theme: { system: 'ഫോണിലേത്', light: 'തെളിഞ്ഞത്', dark: 'ഇരുണ്ടത്' },
   location: {
     title: 'സ്ഥലം',
-    current: 'ഇപ്പോഴത്തെ സ്ഥലം',
+    current: 'ഈ സ്ഥലത്തെ സമയമാണ് കാണിക്കുന്നത്.',
     usePosition: 'എന്റെ സ്ഥലം കണ്ടെത്തുക',
     locating: 'സ്ഥലം കണ്ടെത്തുന്നു…',
     privacy: 'ലൊക്കേഷൻ ഒരിക്കൽ മാത്രമേ നോക്കൂ; അത് ഈ ഫോണിന് പുറത്ത് പോകില്ല.',
@@ -28,7 +28,7 @@ export const settingsMessages: Translation<typeof englishMessages> = {
     near: '{{town}} പരിസരം',
     searchTowns: 'സ്ഥലം തിരയുക',
     noTowns: 'ആ സ്ഥലം പട്ടികയിൽ ഇല്ല. അടുത്തുള്ള വലിയ പട്ടണം നോക്കൂ.',
-    coordinates: 'അക്ഷാംശവും രേഖാംശവും നൽകുക',
+    coordinates: 'അക്ഷാംശം നൽകുക',
     latitude: 'അക്ഷാംശം',
     longitude: 'രേഖാംശം',
     timeZone: 'സമയമേഖല',
