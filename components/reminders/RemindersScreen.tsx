@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { BellIllustration } from '@/components/art/illustrations';
@@ -12,7 +12,7 @@ import { usePageStyle } from '@/components/ui/layout';
 import { Page, TabTitle } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/Section';
 import { useRowLimit } from '@/components/ui/use-row-limit';
-import { listUpcomingReminders, type UpcomingReminder } from '@/lib/reminders/agenda';
+import { createUpcomingLister, type UpcomingReminder } from '@/lib/reminders/agenda';
 import type { Reminder } from '@/lib/reminders/reminder';
 import { useAgendaSource, useLocale, useToday } from '@/lib/state/hooks';
 
@@ -45,7 +45,13 @@ function ReminderListItem({
 export function RemindersScreen() {
   const { t } = useLocale();
   const pageStyle = usePageStyle('tabBarAndButton');
-  const rows = listUpcomingReminders(useAgendaSource(), useToday());
+  const { calendar, place, reminders } = useAgendaSource();
+  const today = useToday();
+  const listUpcoming = useMemo(
+    () => createUpcomingLister(calendar, place, today),
+    [calendar, place, today],
+  );
+  const rows = listUpcoming(reminders);
   const { rowLimit, pagingProps } = useRowLimit(rows.length);
   const [reminderToDelete, setReminderToDelete] = useState<Reminder | null>(null);
   const addAction = { label: t('reminders.add'), icon: Plus, onPress: openNewReminder };

@@ -26,6 +26,11 @@ const WIDE_MIN_WIDTH = 260;
 const MAX_FONT_SIZE = 16;
 /** The height of each layout's text, in em. */
 const EM_HEIGHTS = { compact: 10.5, wide: 7.5 };
+const PANEL_STYLE = {
+  width: 'match_parent',
+  height: 'match_parent',
+  borderRadius: RADII.panel,
+} as const;
 
 interface LineProps {
   text: string;
@@ -103,24 +108,25 @@ function AndroidWidget({ content, size, scheme }: AndroidWidgetProps) {
       accessibilityLabel={content.spokenLabel}
       clickAction="OPEN_URI"
       clickActionData={{ uri: WIDGET_URL }}
-      style={{
-        width: 'match_parent',
-        height: 'match_parent',
-        alignItems: 'center',
-        justifyContent: 'center',
-        backgroundGradient: { from, to, orientation: 'TOP_BOTTOM' },
-        borderRadius: RADII.panel,
-        borderBottomWidth: 3,
-        borderBottomColor: HERO_COLORS.kasavu,
-      }}
+      // A gradient replaces a view's border, so the kasavu edge is this view's background.
+      style={{ ...PANEL_STYLE, backgroundColor: HERO_COLORS.kasavu, paddingBottom: 3 }}
     >
-      {content.day ? (
-        <DayLayout {...content} day={content.day} size={size} />
-      ) : (
-        <FlexWidget style={{ padding: PADDING }}>
-          <Line text={content.labels.openApp} fontSize={14} maxLines={4} />
-        </FlexWidget>
-      )}
+      <FlexWidget
+        style={{
+          ...PANEL_STYLE,
+          alignItems: 'center',
+          justifyContent: 'center',
+          backgroundGradient: { from, to, orientation: 'TOP_BOTTOM' },
+        }}
+      >
+        {content.day ? (
+          <DayLayout {...content} day={content.day} size={size} />
+        ) : (
+          <FlexWidget style={{ padding: PADDING }}>
+            <Line text={content.labels.openApp} fontSize={14} maxLines={4} />
+          </FlexWidget>
+        )}
+      </FlexWidget>
     </FlexWidget>
   );
 }

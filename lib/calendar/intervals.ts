@@ -5,7 +5,7 @@ import { DAY_MS } from '@/lib/time/units';
 
 import { memoizeByDay, type Calendar } from './calendar';
 import type { DayRecord } from './day-record';
-import { convertNaazikaToMs, type NaazikaDuration } from './naazika';
+import { convertNaazikaToMs } from './naazika';
 import { getNextIndex, type IntervalKind } from './numbering';
 
 export interface IntervalEnd {

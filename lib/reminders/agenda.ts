@@ -1,4 +1,5 @@
 import type { Calendar } from '@/lib/calendar/calendar';
+import { getOrCompute } from '@/lib/collections';
 import type { Observer } from '@/lib/places/place';
 import { addDays, compareDates, type DateRange, type IsoDate } from '@/lib/time/iso-date';
 
@@ -46,16 +47,21 @@ export function listDueReminders(source: AgendaSource, today: IsoDate): AgendaEn
   return collectEntries(source, today, ({ daysBefore }) => addDays(today, daysBefore));
 }
 
-/** Returns all reminders sorted by next date. Those without one come last. */
-export function listUpcomingReminders(
-  { calendar, reminders, place }: AgendaSource,
-  today: IsoDate,
-): UpcomingReminder[] {
+/**
+ * Returns a function that sorts reminders by next date, with those that have none last. It keeps
+ * each reminder's result, so that after an edit only the edited one is computed again.
+ */
+export function createUpcomingLister(calendar: Calendar, place: Observer, today: IsoDate) {
+  const rowsByReminder = new WeakMap<Reminder, UpcomingReminder>();
   const afterLastDate = addDays(calendar.lastDate, 1);
-  return reminders
-    .map((reminder) => {
-      const [occurrence] = iterateOccurrences(calendar, reminder, { fromDate: today, place });
-      return { reminder, nextDate: occurrence?.date ?? null };
-    })
-    .sort((a, b) => compareDates(a.nextDate ?? afterLastDate, b.nextDate ?? afterLastDate));
+
+  function buildRow(reminder: Reminder): UpcomingReminder {
+    const [occurrence] = iterateOccurrences(calendar, reminder, { fromDate: today, place });
+    return { reminder, nextDate: occurrence?.date ?? null };
+  }
+
+  return (reminders: readonly Reminder[]): UpcomingReminder[] =>
+    reminders
+      .map((reminder) => getOrCompute(rowsByReminder, reminder, () => buildRow(reminder)))
+      .sort((a, b) => compareDates(a.nextDate ?? afterLastDate, b.nextDate ?? afterLastDate));
 }
