@@ -13,8 +13,9 @@ export function emulatePhoneInput(pressBack: () => void): void {
     'click',
     (event) => {
       const isPointerClick = event.detail > 0;
-      if (isPointerClick && Math.abs(event.clientX - startX) > DRAG_DISTANCE)
-        {event.stopPropagation();}
+      if (isPointerClick && Math.abs(event.clientX - startX) > DRAG_DISTANCE) {
+        event.stopPropagation();
+      }
     },
     { capture: true },
   );
