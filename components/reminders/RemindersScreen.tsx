@@ -52,7 +52,7 @@ export function RemindersScreen() {
     [calendar, place, today],
   );
   const rows = listUpcoming(reminders);
-  const { rowLimit, pagingProps } = useRowLimit(rows.length);
+  const { rowLimit, handleScroll } = useRowLimit(rows.length);
   const [reminderToDelete, setReminderToDelete] = useState<Reminder | null>(null);
   const addAction = { label: t('reminders.add'), icon: Plus, onPress: openNewReminder };
 
@@ -96,7 +96,7 @@ export function RemindersScreen() {
           />
         )}
         ListHeaderComponent={header}
-        {...pagingProps}
+        onScroll={handleScroll}
         contentContainerStyle={pageStyle}
         maintainVisibleContentPosition={{ disabled: true }}
       />

@@ -71,7 +71,7 @@ export function SearchResults({ query, category, filters, onReset }: SearchResul
   const upcomingIndex = findPartitionIndex(matches, ({ date }) => date < today);
   const anchorIndex = upcomingIndex < matches.length ? upcomingIndex : 0;
   const firstIndex = Math.max(0, anchorIndex - earlierCount);
-  const { rowLimit, pagingProps } = useRowLimit(matches.length - anchorIndex, searchKey);
+  const { rowLimit, handleScroll } = useRowLimit(matches.length - anchorIndex, searchKey);
   const events = matches.slice(firstIndex, anchorIndex + rowLimit);
 
   const header = (
@@ -100,7 +100,7 @@ export function SearchResults({ query, category, filters, onReset }: SearchResul
       )}
       ListHeaderComponent={header}
       ListEmptyComponent={<NoResults typedDate={typedDate} onReset={onReset} />}
-      {...pagingProps}
+      onScroll={handleScroll}
       contentContainerStyle={pageStyle}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -1,23 +1,29 @@
-import { useNavigation } from 'expo-router';
 import { useState } from 'react';
+import {
+  useWindowDimensions,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
 
-const PAGE_ROW_COUNT = 16;
+import { TOUCH_TARGET } from '@/lib/theme/tokens';
 
 /**
- * Feeds a FlashList one page at a time, because its layout cost is proportional to its length.
+ * Gives a FlashList more rows as the user scrolls, because its layout cost grows with its length.
  * A change of `listKey` returns to the first page.
  */
 export function useRowLimit(rowCount: number, listKey = '') {
-  const navigation = useNavigation();
-  const [pages, setPages] = useState({ listKey, rowLimit: PAGE_ROW_COUNT });
-  const rowLimit = pages.listKey === listKey ? pages.rowLimit : PAGE_ROW_COUNT;
+  // Every row is taller than a touch target, so the first page always scrolls.
+  const firstPageRowCount = Math.ceil(useWindowDimensions().height / TOUCH_TARGET);
+  const [pages, setPages] = useState({ listKey, pageCount: 1 });
+  const pageCount = pages.listKey === listKey ? pages.pageCount : 1;
+  const rowLimit = pageCount * firstPageRowCount;
 
-  function addPage() {
-    // A hidden list can measure its rows as empty, and so report its end after every page.
-    if (rowLimit < rowCount && navigation.isFocused()) {
-      setPages({ listKey, rowLimit: 2 * rowLimit });
-    }
+  // `onEndReached` would also fire while the list is hidden and measures its rows as empty.
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
+    const isNearEnd = contentSize.height - contentOffset.y < 2 * layoutMeasurement.height;
+    if (isNearEnd && rowLimit <= rowCount) setPages({ listKey, pageCount: 2 * pageCount });
   }
 
-  return { rowLimit, pagingProps: { onEndReached: addPage, onEndReachedThreshold: 0.5 } };
+  return { rowLimit, handleScroll };
 }

@@ -58,6 +58,11 @@ export const SCENARIOS = [
   }],
   ['search', '/search', {}, waitForMessage('event.all')],
   ['search-results', '/search', {}, searchFor('onam', 'search.showEarlier')],
+  ['search-last-result', '/search', {}, async ({ page, names, enterText, t }) => {
+    await enterText(t('search.placeholder'), 'vishu');
+    await page.mouse.move(160, 400);
+    while (!(await page.getByText(`${names.months[3]} 2050`).isVisible())) await page.mouse.wheel(0, 300);
+  }],
   ['search-date', '/search', {}, searchFor('kanni 1', 'search.typedDate')],
   ['search-nonexistent-date', '/search', {}, searchFor('31/2/2027', 'search.nonexistentTitle')],
   ['search-empty', '/search', {}, searchFor('zzzq', 'search.emptyTitle')],
