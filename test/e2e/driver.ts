@@ -1,3 +1,5 @@
+const MAX_SCROLL_STEP_COUNT = 150;
+
 /** Returns the actions of a user on `page`. Controls are found by the start of their label. */
 export function createDriver(page, locale) {
   function findControl(label) {
@@ -5,8 +7,15 @@ export function createDriver(page, locale) {
     return page.locator(selector).last();
   }
 
+  function waitUntilIdle() {
+    return page.evaluate(
+      () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 500 })),
+    );
+  }
+
   return {
     page,
+    waitUntilIdle,
     t: locale.t,
     names: locale.names,
     press: (label) => findControl(label).click(),
@@ -25,8 +34,18 @@ export function createDriver(page, locale) {
         buffer: Buffer.from(content),
       });
     },
+    async scrollToText(text) {
+      await page.mouse.move(160, 400);
+      for (let step = 0; step < MAX_SCROLL_STEP_COUNT; step++) {
+        if (await page.getByText(text).isVisible()) return;
+        await page.mouse.wheel(0, 400);
+        await waitUntilIdle();
+      }
+      throw new Error(`"${text}" did not appear within ${MAX_SCROLL_STEP_COUNT} scroll steps`);
+    },
     async swipeLeft(locator) {
       await locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+      await waitUntilIdle();
       const { x, y, width, height } = await locator.boundingBox();
       await page.mouse.move(x + width - 8, y + height / 2);
       await page.mouse.down();

@@ -58,10 +58,9 @@ export const SCENARIOS = [
   }],
   ['search', '/search', {}, waitForMessage('event.all')],
   ['search-results', '/search', {}, searchFor('onam', 'search.showEarlier')],
-  ['search-last-result', '/search', {}, async ({ page, names, enterText, t }) => {
+  ['search-last-result', '/search', {}, async ({ names, enterText, scrollToText, t }) => {
     await enterText(t('search.placeholder'), 'vishu');
-    await page.mouse.move(160, 400);
-    while (!(await page.getByText(`${names.months[3]} 2050`).isVisible())) await page.mouse.wheel(0, 300);
+    await scrollToText(`${names.months[3]} 2050`);
   }],
   ['search-date', '/search', {}, searchFor('kanni 1', 'search.typedDate')],
   ['search-nonexistent-date', '/search', {}, searchFor('31/2/2027', 'search.nonexistentTitle')],
@@ -70,7 +69,7 @@ export const SCENARIOS = [
   ['reminders', '/reminders', { reminders: 4 }, waitForMessage('reminders.all')],
   ['reminders-alerts-off', '/reminders', { reminders: 4, alerts: 'denied' }, waitForMessage('reminders.alertsOff')],
   ['reminders-swipe-delete', '/reminders', { reminders: 4 }, async ({ page, swipeLeft, waitForText, t }) => {
-    await swipeLeft(page.getByRole('button', { name: t('reminderType.meDate') }));
+    await swipeLeft(page.getByRole('button', { name: t('reminderType.event') }));
     await waitForText(t('reminders.deleteTitle'));
   }],
   ['editor', EDITOR, { town: 'Dubai' }, pressThrough('occasion.pirannal', 'editor.moreOptions', 'editor.dateBasis')],

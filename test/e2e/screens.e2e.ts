@@ -40,6 +40,14 @@ async function watchPage(page) {
   return faults;
 }
 
+/** Audits again after a delay, because a list or a sheet can still be settling. */
+async function findPersistentFaults(page, language) {
+  const auditPage = () => page.evaluate((code) => findLayoutFaults(code), language);
+  if ((await auditPage()).length === 0) return [];
+  await page.waitForTimeout(1500);
+  return auditPage();
+}
+
 async function auditScenario(
   { path, options, run },
   { width, height, ...settings },
@@ -54,15 +62,12 @@ async function auditScenario(
     const faults = await watchPage(page);
     await page.addInitScript({ path: require.resolve('./layout-audit.js') });
     await page.goto(preview.buildUrl(path, { ...settings, ...options }));
-    await run(createDriver(page, getLocale(settings.language)));
-    await page.evaluate(
-      () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 500 })),
-    );
+    const driver = createDriver(page, getLocale(settings.language));
+    await page.getByRole('heading').first().waitFor();
+    await run(driver);
+    await driver.waitUntilIdle();
     await page.screenshot({ path: screenshotPath, animations: 'disabled' });
-    const layoutFaults = await page.evaluate(
-      (language) => findLayoutFaults(language),
-      settings.language,
-    );
+    const layoutFaults = await findPersistentFaults(page, settings.language);
     return [...faults, ...layoutFaults];
   } finally {
     await page.close();
