@@ -17,11 +17,11 @@ export function getCurvePoint(
   [start, control, end]: [Point, Point, Point],
   progress: number,
 ): Point {
-  const interpolate = (axis: 0 | 1) =>
+  const interpolateAxis = (axis: 0 | 1) =>
     (1 - progress) ** 2 * start[axis] +
     2 * progress * (1 - progress) * control[axis] +
     progress ** 2 * end[axis];
-  return [interpolate(0), interpolate(1)];
+  return [interpolateAxis(0), interpolateAxis(1)];
 }
 
 export function repeatPath(count: number, buildPath: (index: number) => string): string {

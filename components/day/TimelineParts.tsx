@@ -87,13 +87,13 @@ export function IntervalTrack({ sunTimes, kind, intervals }: IntervalTrackProps)
 
   return (
     <View style={{ height: lineHeight + 2 }}>
-      {listIntervalSpans(sunTimes, intervals).map((span, position) => {
+      {listIntervalSpans(sunTimes, intervals).map((span, spanIndex) => {
         const name = getIntervalName(locale, kind, span.index);
         const maxFontSize = getFittingFontSize(` ${name} `, (span.end - span.start) * trackWidth);
-        const isSolid = position % 2 === 0;
+        const isSolid = spanIndex % 2 === 0;
         return (
           <TimelineBar
-            key={position}
+            key={spanIndex}
             span={span}
             className={clsx('rounded-md', (isSolid ? SOLID_BACKGROUNDS : TINTED_BACKGROUNDS)[tone])}
           >

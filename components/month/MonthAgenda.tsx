@@ -22,14 +22,14 @@ function EventList({ events }: { events: CalendarEvent[] }) {
   return (
     <ListCard>
       {events.map((event, index) => (
-        // Rows hold no state, and keying by position reuses their views when the month changes.
+        // Rows hold no state, and keying by index reuses their views when the month changes.
         <EventRow key={index} event={event} />
       ))}
     </ListCard>
   );
 }
 
-/** Lists the annual events first, so that the routine observances do not bury them. */
+/** Lists the annual events first, because the routine observances are far more numerous. */
 export function MonthAgenda({ month, agenda }: { month: IsoDate; agenda: AgendaEntry[] }) {
   const { t } = useLocale();
   const events = useCalendar().listEvents(getMonthRange(month));

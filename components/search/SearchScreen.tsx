@@ -19,7 +19,7 @@ export function SearchScreen() {
   const { paddingHorizontal } = usePageStyle('tabBar');
   const [query, setQuery] = useState('');
   const [category, setCategory] = useState<EventCategory | null>(null);
-  // The title gives up its room, so that results stay visible above the keyboard.
+  // The title is hidden while typing, so that results stay visible above the keyboard.
   const isKeyboardVisible = useIsKeyboardVisible();
   const deferredQuery = useDeferredValue(query);
 

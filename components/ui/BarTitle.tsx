@@ -3,7 +3,7 @@ import { TOUCH_TARGET } from '@/lib/theme/tokens';
 import { FittedText } from './FittedText';
 import { useHasRoomForIcons } from './layout';
 
-/** The title beside a back or close button. It never scrolls away, so it yields to large text. */
+/** The title beside a back or close button. It is fixed, so large text uses a smaller variant. */
 export function BarTitle({ title }: { title: string }) {
   const variant = useHasRoomForIcons() ? 'title' : 'body';
   return (

@@ -23,8 +23,8 @@ export function createAndroidWidgetPublisher(storage: KeyValueStorage): WidgetPu
 }
 
 /**
- * Returns the stored snapshot if it was built today in the current zone. Rebuilding it also tops up
- * the alerts, so a phone with the widget keeps them right without the app being opened.
+ * Returns the stored snapshot if it was built today in the current zone. Rebuilding it also
+ * synchronises the alerts, so they stay current on a phone where the app is not opened.
  */
 async function loadCurrentSnapshot(runtime: AppRuntime): Promise<WidgetSnapshot> {
   const snapshot = await readSnapshot(runtime.services.storage);

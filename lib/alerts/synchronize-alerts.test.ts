@@ -15,13 +15,13 @@ silenceWarnings();
 
 const once = buildReminder({ repeat: 'once', resolvedDate: '2027-01-23' });
 
-async function launchWith(reminders, options) {
+async function launchWithReminders(reminders, options) {
   const services = createTestServices({ reminders, ...options });
   return { services, scheduler: services.alertScheduler, runtime: await launchRuntime(services) };
 }
 
 it('records the identifiers of pending alerts in the reminder', async () => {
-  const { runtime, scheduler } = await launchWith([once]);
+  const { runtime, scheduler } = await launchWithReminders([once]);
 
   expect(runtime.store.getState().reminders[0].scheduledIds).toEqual([
     scheduler.getPendingAlerts()[0].id,
@@ -29,7 +29,7 @@ it('records the identifiers of pending alerts in the reminder', async () => {
 });
 
 it('makes no scheduler change when the pending alerts are current', async () => {
-  const { runtime, scheduler } = await launchWith(buildSampleReminders(10));
+  const { runtime, scheduler } = await launchWithReminders(buildSampleReminders(10));
   const spies = ['scheduleAlert', 'cancelAlert', 'cancelAllAlerts'].map((name) =>
     jest.spyOn(scheduler, name),
   );
@@ -40,7 +40,7 @@ it('makes no scheduler change when the pending alerts are current', async () => 
 });
 
 it('schedules every alert again after a restart, in case a force-stop cleared the alarms', async () => {
-  const { services, scheduler } = await launchWith([once]);
+  const { services, scheduler } = await launchWithReminders([once]);
   jest.spyOn(scheduler, 'scheduleAlert');
 
   await launchRuntime(services);
@@ -49,7 +49,7 @@ it('schedules every alert again after a restart, in case a force-stop cleared th
 });
 
 it('cancels the alerts of a deleted reminder', async () => {
-  const { runtime, scheduler } = await launchWith([once]);
+  const { runtime, scheduler } = await launchWithReminders([once]);
 
   await dispatchAndSettle(runtime, deleteReminder(once.id));
 
@@ -57,7 +57,7 @@ it('cancels the alerts of a deleted reminder', async () => {
 });
 
 it('rewrites the alerts when the language changes', async () => {
-  const { runtime, scheduler } = await launchWith([once]);
+  const { runtime, scheduler } = await launchWithReminders([once]);
 
   await dispatchAndSettle(runtime, updateSettings({ labelLanguage: 'ml' }));
 
@@ -65,7 +65,7 @@ it('rewrites the alerts when the language changes', async () => {
 });
 
 it('moves a local-basis alert when the place changes', async () => {
-  const { runtime, services } = await launchWith([buildReminder({ dateBasis: 'local' })]);
+  const { runtime, services } = await launchWithReminders([buildReminder({ dateBasis: 'local' })]);
 
   await dispatchAndSettle(runtime, setPlace(LONDON));
 
@@ -73,7 +73,9 @@ it('moves a local-basis alert when the place changes', async () => {
 });
 
 it('schedules the alerts once permission is granted in system settings', async () => {
-  const { runtime, services, scheduler } = await launchWith([once], { permission: 'denied' });
+  const { runtime, services, scheduler } = await launchWithReminders([once], {
+    permission: 'denied',
+  });
   scheduler.permission.status = 'granted';
 
   await runtime.refreshAll();
@@ -83,7 +85,7 @@ it('schedules the alerts once permission is granted in system settings', async (
 
 describe('after a time-zone change', () => {
   it('keeps the wall-clock time', async () => {
-    const { runtime, services } = await launchWith([once]);
+    const { runtime, services } = await launchWithReminders([once]);
     services.clock.timeZone = 'Asia/Dubai';
 
     await runtime.refreshAll();
@@ -92,7 +94,7 @@ describe('after a time-zone change', () => {
   });
 
   it('does not repeat a delivered alert after westward travel and a restart', async () => {
-    const { services } = await launchWith([once]);
+    const { services } = await launchWithReminders([once]);
     Object.assign(services.clock, {
       now: parseInstant('2027-01-23 08:00'),
       timeZone: 'Europe/London',
@@ -104,7 +106,7 @@ describe('after a time-zone change', () => {
   });
 
   it('promptly shows an alert whose time was skipped by eastward travel', async () => {
-    const { runtime, services } = await launchWith([once], { timeZone: 'Europe/London' });
+    const { runtime, services } = await launchWithReminders([once], { timeZone: 'Europe/London' });
     Object.assign(services.clock, {
       now: parseInstant('2027-01-23 09:00'),
       timeZone: 'Asia/Kolkata',
@@ -117,7 +119,7 @@ describe('after a time-zone change', () => {
 });
 
 it('alerts again on the same day when the user moves a delivered alert later', async () => {
-  const { runtime, services } = await launchWith([once]);
+  const { runtime, services } = await launchWithReminders([once]);
   services.clock.now = parseInstant('2027-01-23 08:00');
 
   await dispatchAndSettle(runtime, upsertReminders([{ ...once, alertTime: '18:00' }]));
@@ -126,7 +128,9 @@ it('alerts again on the same day when the user moves a delivered alert later', a
 });
 
 it('adds no same-day alert after the advance alert was delivered', async () => {
-  const { services } = await launchWith([{ ...once, daysBefore: 7, isSameDayAlertEnabled: false }]);
+  const { services } = await launchWithReminders([
+    { ...once, daysBefore: 7, isSameDayAlertEnabled: false },
+  ]);
   services.clock.now = parseInstant('2027-01-22 08:00');
 
   await launchRuntime(services);
@@ -137,7 +141,7 @@ it('adds no same-day alert after the advance alert was delivered', async () => {
 it.each(['listPendingAlerts', 'cancelAlert', 'scheduleAlert'])(
   'converges after %s fails',
   async (failingOperation) => {
-    const { runtime, services, scheduler } = await launchWith([once]);
+    const { runtime, services, scheduler } = await launchWithReminders([once]);
     scheduler.faults.shouldFail = (operation) => operation === failingOperation;
     await dispatchAndSettle(runtime, upsertReminders([{ ...once, alertTime: '08:00' }]));
     expect(runtime.store.getState().session.hasTaskFailed.alerts).toBe(true);
@@ -150,7 +154,7 @@ it.each(['listPendingAlerts', 'cancelAlert', 'scheduleAlert'])(
 );
 
 it('leaves pending alerts alone when the stored state cannot be loaded', async () => {
-  const { services } = await launchWith([once]);
+  const { services } = await launchWithReminders([once]);
   services.storage.faults.shouldFail = () => true;
 
   await launchRuntime(services);

@@ -8,7 +8,7 @@ export interface SynchronizationInput extends Omit<
 > {
   records: readonly AlertRecord[];
   /** Also reschedules unchanged alerts. A force-stop on Android clears alarms but not the list. */
-  shouldRearm: boolean;
+  shouldRescheduleAll: boolean;
 }
 
 export interface SynchronizationResult {
@@ -45,7 +45,9 @@ export async function synchronizeAlerts(
   const obsoleteAlerts = listedAlerts.filter(({ id }) => !plannedIds.has(id));
   const outdatedAlerts = plannedAlerts
     .filter(({ firesAt }) => firesAt > input.now)
-    .filter((alert) => input.shouldRearm || !isSameAlert(alert, pendingAlerts.get(alert.id)));
+    .filter(
+      (alert) => input.shouldRescheduleAll || !isSameAlert(alert, pendingAlerts.get(alert.id)),
+    );
 
   const cancelAlert = async ({ id }: Alert) => {
     await scheduler.cancelAlert(id);

@@ -26,16 +26,21 @@ function listCivilDates(date, place) {
 }
 
 it('is within 30 seconds of astronomy-engine up to latitude 60°', () => {
-  const anyDegrees = (limit) =>
+  const buildDegreesArbitrary = (limit) =>
     integer({ min: -limit * 100, max: limit * 100 }).map((value) => value / 100);
   assert(
-    property(anyDate, anyDegrees(60), anyDegrees(180), (date, latitude, longitude) => {
-      const place = { latitude, longitude, timeZone: 'UTC' };
-      const { sunrise, sunset } = computeDaylight(date, place);
+    property(
+      anyDate,
+      buildDegreesArbitrary(60),
+      buildDegreesArbitrary(180),
+      (date, latitude, longitude) => {
+        const place = { latitude, longitude, timeZone: 'UTC' };
+        const { sunrise, sunset } = computeDaylight(date, place);
 
-      expect(measureErrorMs(place, +1, sunrise)).toBeLessThan(30_000);
-      expect(measureErrorMs(place, -1, sunset)).toBeLessThan(30_000);
-    }),
+        expect(measureErrorMs(place, +1, sunrise)).toBeLessThan(30_000);
+        expect(measureErrorMs(place, -1, sunset)).toBeLessThan(30_000);
+      },
+    ),
     {
       examples: [
         ['2027-06-21', 60, 25],

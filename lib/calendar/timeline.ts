@@ -30,8 +30,8 @@ export function listIntervalSpans(
   sunTimes: DaySunTimes,
   intervals: DayInterval[],
 ): (TimelineSpan & { index: number })[] {
-  return intervals.map(({ index, endsAt }, position) => {
-    const startsAt = intervals[position - 1]?.endsAt ?? sunTimes.sunrise;
+  return intervals.map(({ index, endsAt }, listIndex) => {
+    const startsAt = intervals[listIndex - 1]?.endsAt ?? sunTimes.sunrise;
     return { index, ...getTimelineSpan(sunTimes, startsAt, endsAt ?? sunTimes.nextSunrise) };
   });
 }

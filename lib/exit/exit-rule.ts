@@ -24,7 +24,7 @@ export function createExitHandler(dependencies: ExitDependencies): () => Promise
   let activeAd: Promise<unknown> | null = null;
 
   /** Returns whether the interval since the last ad has elapsed, and if so restarts it. */
-  function claimAdInterval(): boolean {
+  function restartElapsedInterval(): boolean {
     const now = getNow();
     const lastAdShownAt = getLastAdShownAt();
     const elapsedMs = lastAdShownAt ? now - Date.parse(lastAdShownAt) : Infinity;
@@ -36,7 +36,7 @@ export function createExitHandler(dependencies: ExitDependencies): () => Promise
   }
 
   return async () => {
-    if (!activeAd && adProvider?.isAdLoaded() && claimAdInterval()) {
+    if (!activeAd && adProvider?.isAdLoaded() && restartElapsedInterval()) {
       const ad = Promise.allSettled([raceWithTimeout(adProvider.showAd(), AD_TIMEOUT_MS)]);
       activeAd = ad;
       await ad;

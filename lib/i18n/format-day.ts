@@ -17,9 +17,9 @@ const INTERVAL_KINDS: IntervalKind[] = ['naal', 'thidhi'];
 const SUN_TIME_FIELDS: SunTimeField[] = ['sunrise', 'sunset', 'rahu', 'gulika'];
 
 function formatIntervals(locale: Locale, day: DayDetails, kind: IntervalKind, timeZone: string) {
-  const phrases = day[`${kind}s`].map((interval, position) => {
+  const phrases = day[`${kind}s`].map((interval, listIndex) => {
     const name = getQualifiedIntervalName(locale, kind, interval.index);
-    const label = position === 0 ? name : locale.t('almanac.then', { name });
+    const label = listIndex === 0 ? name : locale.t('almanac.then', { name });
     if (interval.endsAt === null) return label;
     return `${label} ${formatIntervalEnd(locale, interval, day.date, timeZone)}`;
   });

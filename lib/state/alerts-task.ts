@@ -7,7 +7,7 @@ import { recordAlerts } from './actions';
 import { setAlertPermission } from './session-slice';
 import type { AppStore } from './store';
 
-/** Returns the task that brings the device's pending alerts in line with the store. */
+/** Returns the task that synchronises the device's pending alerts with the store. */
 export function createAlertsTask(
   store: AppStore,
   calendar: Calendar,
@@ -27,7 +27,7 @@ export function createAlertsTask(
       locale: getLocale(settings.labelLanguage),
       now: clock.getNow(),
       timeZone: clock.getTimeZone(),
-      shouldRearm: !hasSucceeded,
+      shouldRescheduleAll: !hasSucceeded,
     });
     store.dispatch(recordAlerts(records));
 

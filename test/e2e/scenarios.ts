@@ -7,14 +7,14 @@ const waitForMessage =
     waitForText(t(key));
 
 /** Presses the controls with the given message keys in order, then waits for the last message. */
-function pressThrough(...keys) {
+function pressControls(...keys) {
   return async ({ press, waitForText, t }) => {
     for (const key of keys.slice(0, -1)) await press(t(key));
     await waitForText(t(keys.at(-1)));
   };
 }
 
-function searchFor(query, expectedKey) {
+function enterQuery(query, expectedKey) {
   return async ({ enterText, waitForText, t }) => {
     await enterText(t('search.placeholder'), query);
     await waitForText(t(expectedKey));
@@ -57,14 +57,14 @@ export const SCENARIOS = [
     await waitForText(t('month.choose'));
   }],
   ['search', '/search', {}, waitForMessage('event.all')],
-  ['search-results', '/search', {}, searchFor('onam', 'search.showEarlier')],
+  ['search-results', '/search', {}, enterQuery('onam', 'search.showEarlier')],
   ['search-last-result', '/search', {}, async ({ names, enterText, scrollToText, t }) => {
     await enterText(t('search.placeholder'), 'vishu');
     await scrollToText(`${names.months[3]} 2050`);
   }],
-  ['search-date', '/search', {}, searchFor('kanni 1', 'search.typedDate')],
-  ['search-nonexistent-date', '/search', {}, searchFor('31/2/2027', 'search.nonexistentTitle')],
-  ['search-empty', '/search', {}, searchFor('zzzq', 'search.emptyTitle')],
+  ['search-date', '/search', {}, enterQuery('kanni 1', 'search.typedDate')],
+  ['search-nonexistent-date', '/search', {}, enterQuery('31/2/2027', 'search.nonexistentTitle')],
+  ['search-empty', '/search', {}, enterQuery('zzzq', 'search.emptyTitle')],
   ['reminders-empty', '/reminders', {}, waitForMessage('reminders.emptyTitle')],
   ['reminders', '/reminders', { reminders: 4 }, waitForMessage('reminders.all')],
   ['reminders-alerts-off', '/reminders', { reminders: 4, alerts: 'denied' }, waitForMessage('reminders.alertsOff')],
@@ -72,27 +72,27 @@ export const SCENARIOS = [
     await swipeLeft(page.getByRole('button', { name: t('reminderType.event') }));
     await waitForText(t('reminders.deleteTitle'));
   }],
-  ['editor', EDITOR, { town: 'Dubai' }, pressThrough('occasion.pirannal', 'editor.moreOptions', 'editor.dateBasis')],
-  ['editor-thidhi', `${EDITOR}&type=thidhi`, {}, pressThrough('occasion.sraddham', 'finder.openForDeath')],
-  ['editor-title-error', `${EDITOR}&type=gregorian`, {}, pressThrough('editor.save', 'editor.titleRequired')],
+  ['editor', EDITOR, { town: 'Dubai' }, pressControls('occasion.pirannal', 'editor.moreOptions', 'editor.dateBasis')],
+  ['editor-thidhi', `${EDITOR}&type=thidhi`, {}, pressControls('occasion.sraddham', 'finder.openForDeath')],
+  ['editor-title-error', `${EDITOR}&type=gregorian`, {}, pressControls('editor.save', 'editor.titleRequired')],
   ['editor-no-occurrence', `${EDITOR}&type=meDate`, {}, async ({ selectOption, waitForText, t }) => {
     await selectOption(t('date.day'), '32');
     await waitForText(t('reminders.noOccurrence'));
   }],
-  ['editor-event-sheet', `${EDITOR}&type=event`, {}, pressThrough('reminderType.event', 'rule.njattuvela')],
-  ['editor-time-sheet', EDITOR, {}, pressThrough('editor.alertTime', 'time.minute')],
-  ['editor-finder', EDITOR, {}, pressThrough('finder.openForBirth', 'finder.chooseCandidate')],
-  ['editor-finder-time', EDITOR, {}, pressThrough('finder.openForBirth', 'finder.isTimeKnown', 'finder.confirmCandidate')],
-  ['editor-discard', EDITOR, {}, pressThrough('repeat.once', 'common.close', 'editor.discardTitle')],
+  ['editor-event-sheet', `${EDITOR}&type=event`, {}, pressControls('reminderType.event', 'rule.njattuvela')],
+  ['editor-time-sheet', EDITOR, {}, pressControls('editor.alertTime', 'time.minute')],
+  ['editor-finder', EDITOR, {}, pressControls('finder.openForBirth', 'finder.chooseCandidate')],
+  ['editor-finder-time', EDITOR, {}, pressControls('finder.openForBirth', 'finder.isTimeKnown', 'finder.confirmCandidate')],
+  ['editor-discard', EDITOR, {}, pressControls('repeat.once', 'common.close', 'editor.discardTitle')],
   ['editor-existing', SAMPLE_REMINDER, { reminders: 4 }, waitForMessage('editor.delete')],
   ['editor-missing', '/reminder/unknown', {}, waitForMessage('reminders.missingTitle')],
   ['editor-limit', EDITOR, { reminders: 500 }, waitForMessage('reminders.limitTitle')],
   ['location', '/location', {}, waitForMessage('region.gulf')],
-  ['location-denied', '/location', { position: 'denied' }, pressThrough('location.usePosition', 'positionFailure.denied')],
-  ['location-blocked', '/location', { position: 'blocked' }, pressThrough('location.usePosition', 'positionFailure.blocked')],
-  ['location-services-off', '/location', { position: 'servicesOff' }, pressThrough('location.usePosition', 'positionFailure.servicesOff')],
-  ['location-locating', '/location', { position: 'timedOut' }, pressThrough('location.usePosition', 'location.locating')],
-  ['location-coordinates', '/location', {}, pressThrough('location.coordinates', 'location.useCoordinates', 'location.timeZone')],
+  ['location-denied', '/location', { position: 'denied' }, pressControls('location.usePosition', 'positionFailure.denied')],
+  ['location-blocked', '/location', { position: 'blocked' }, pressControls('location.usePosition', 'positionFailure.blocked')],
+  ['location-services-off', '/location', { position: 'servicesOff' }, pressControls('location.usePosition', 'positionFailure.servicesOff')],
+  ['location-locating', '/location', { position: 'timedOut' }, pressControls('location.usePosition', 'location.locating')],
+  ['location-coordinates', '/location', {}, pressControls('location.coordinates', 'location.useCoordinates', 'location.timeZone')],
   ['location-zones', '/location', {}, async ({ press, waitForText, t }) => {
     await press(t('location.coordinates'));
     await press(t('location.timeZone'));
@@ -103,14 +103,14 @@ export const SCENARIOS = [
     await press(t('settings.language'));
     await page.getByRole('radio', { name: 'English' }).waitFor();
   }],
-  ['settings-theme', '/settings', {}, pressThrough('settings.theme', 'theme.system')],
+  ['settings-theme', '/settings', {}, pressControls('settings.theme', 'theme.system')],
   ['settings-hijri', '/settings', {}, async ({ press, waitForText, t }) => {
     await press(t('settings.hijriOffset'));
     await waitForText('+2');
   }],
-  ['settings-alert-time', '/settings', {}, pressThrough('settings.defaultAlertTime', 'time.minute')],
-  ['check-alerts', '/check-alerts', { reminders: 4 }, pressThrough('alertCheck.sendTest', 'alertCheck.testSent')],
-  ['check-alerts-denied', '/check-alerts', { alerts: 'denied' }, pressThrough('alertCheck.sendTest', 'alertCheck.testDenied')],
+  ['settings-alert-time', '/settings', {}, pressControls('settings.defaultAlertTime', 'time.minute')],
+  ['check-alerts', '/check-alerts', { reminders: 4 }, pressControls('alertCheck.sendTest', 'alertCheck.testSent')],
+  ['check-alerts-denied', '/check-alerts', { alerts: 'denied' }, pressControls('alertCheck.sendTest', 'alertCheck.testDenied')],
   ['backup-preview', '/backup', {}, restoreFile(JSON.stringify(backupV1), 'backup.previewTitle')],
   ['backup-rejected', '/backup', {}, restoreFile('not a backup', 'backupError.notABackup')],
   ['widget', '/widget', {}, waitForMessage('widget.steps')],

@@ -44,7 +44,7 @@ describe('Month', () => {
 });
 
 describe('Search', () => {
-  async function searchFor(query) {
+  async function enterQuery(query) {
     await renderApp('/search');
     await enterText('Festival, holiday or date', query);
   }
@@ -52,13 +52,13 @@ describe('Search', () => {
   const getFirstMonthHeading = () => screen.getAllByText(/^[A-Z][a-z]+ 20\d\d$/)[0];
 
   it('opens at the next upcoming result', async () => {
-    await searchFor('christmas');
+    await enterQuery('christmas');
 
     expect(getFirstMonthHeading()).toHaveTextContent('December 2027');
   });
 
   it('reaches the earlier results', async () => {
-    await searchFor('christmas');
+    await enterQuery('christmas');
 
     await pressControl('Show earlier dates');
 
@@ -74,7 +74,7 @@ describe('Search', () => {
   });
 
   it('converts a typed Malayalam date and opens that day', async () => {
-    await searchFor('ചിങ്ങം 1 1203');
+    await enterQuery('ചിങ്ങം 1 1203');
 
     await pressControl(/^Go to this day/);
 
@@ -86,7 +86,7 @@ describe('Search', () => {
     ['31/2/2027', 'There is no such date'],
     ['1/1/1990', 'That day is outside this calendar'],
   ])('explains why "%s" has no result', async (query, expected) => {
-    await searchFor(query);
+    await enterQuery(query);
 
     expectText(expected);
   });
