@@ -101,7 +101,9 @@ it('opens Today on a tap and has a spoken label', async () => {
 it('has its own background in the dark theme', async () => {
   const { light, dark } = await runWidgetTask(createPhone());
 
-  expect(dark.props.backgroundGradient).not.toEqual(light.props.backgroundGradient);
+  expect(dark.children[0].props.backgroundGradient).not.toEqual(
+    light.children[0].props.backgroundGradient,
+  );
 });
 
 it('is redrawn when the app publishes a snapshot', async () => {
