@@ -36,6 +36,8 @@ function buildNativeProject(platform, testMatch) {
 module.exports = {
   // The first screen test transforms React Native, which takes minutes on a cold cache.
   testTimeout: 300_000,
+  // A worker retains memory from each suite, and reaches 2 GB unless it is restarted.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       displayName: 'core',
