@@ -41,7 +41,7 @@ function drawWidgetPreview(): string {
   const deviceTime = { today: '2027-04-15', timeZone: REFERENCE_PLACE.timeZone };
   const settings = { place: REFERENCE_PLACE, labelLanguage: 'ml' } as const;
   const snapshot = buildWidgetSnapshot(loadBundledCalendar(), deviceTime, settings);
-  const { day, labels } = getWidgetContent(snapshot, deviceTime.today);
+  const { day, labels } = getWidgetContent(snapshot);
   if (!day) throw new RangeError(`The preview date ${deviceTime.today} is outside the calendar`);
 
   const rows = WIDGET_DETAIL_FIELDS.flatMap((field, row) => [

@@ -5,15 +5,15 @@ import { View } from 'react-native';
 import { Page, StackHeader } from '@/components/ui/Screen';
 import { UnavailableScreen } from '@/components/ui/UnavailableScreen';
 import { getYearBounds } from '@/lib/i18n/format-date';
-import { useCalendar, useLocale, useToday } from '@/lib/state/hooks';
-import { clampDate, isDateInRange, isIsoDate, type IsoDate } from '@/lib/time/iso-date';
+import { useCalendar, useHomeDate, useLocale } from '@/lib/state/hooks';
+import { isDateInRange, isIsoDate, type IsoDate } from '@/lib/time/iso-date';
 
 import { DayView } from './DayView';
 import { TodayButton } from './TodayButton';
 
 function DayDetail({ initialDate }: { initialDate: IsoDate }) {
   const { t } = useLocale();
-  const homeDate = clampDate(useToday(), useCalendar());
+  const homeDate = useHomeDate();
   const [date, setDate] = useState(initialDate);
 
   return (

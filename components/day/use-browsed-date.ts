@@ -2,12 +2,11 @@ import { useNavigation } from 'expo-router';
 import type { BottomTabNavigationProp } from 'expo-router/js-tabs';
 import { useEffect, useState } from 'react';
 
-import { useCalendar, useToday } from '@/lib/state/hooks';
-import { clampDate, type IsoDate } from '@/lib/time/iso-date';
+import { useHomeDate } from '@/lib/state/hooks';
+import type { IsoDate } from '@/lib/time/iso-date';
 
 interface BrowsedDate {
   date: IsoDate;
-  /** Today, or the nearest date of the calendar. */
   homeDate: IsoDate;
   /** Null returns to `homeDate`. */
   setDate(date: IsoDate | null): void;
@@ -16,7 +15,7 @@ interface BrowsedDate {
 /** The date that a tab shows. It follows today until the user moves, or presses the tab again. */
 export function useBrowsedDate(): BrowsedDate {
   const navigation = useNavigation<BottomTabNavigationProp<Record<string, undefined>>>();
-  const homeDate = clampDate(useToday(), useCalendar());
+  const homeDate = useHomeDate();
   const [chosenDate, setDate] = useState<IsoDate | null>(null);
   if (chosenDate === homeDate) setDate(null);
 

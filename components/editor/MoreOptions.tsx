@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { formatPlaceName } from '@/lib/i18n/format-place';
 import { isIndianTimeZone } from '@/lib/places/place';
-import { DATE_BASES, OCCURRENCE_CHOICES } from '@/lib/reminders/reminder';
+import { DATE_BASES, OCCURRENCE_CHOICES, isIntervalType } from '@/lib/reminders/reminder';
 import { useLocale, useSetting } from '@/lib/state/hooks';
 
 import type { RuleFieldProps } from './rule-field-props';
@@ -22,7 +22,7 @@ export function MoreOptions({ rule, onChange }: RuleFieldProps) {
   const [isExpanded, setIsExpanded] = useState(
     isLocalBasis || rule.occurrenceChoice !== 'customary',
   );
-  if (rule.type !== 'naal' && rule.type !== 'thidhi') return null;
+  if (!isIntervalType(rule.type)) return null;
 
   return (
     <>

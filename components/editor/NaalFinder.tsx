@@ -3,6 +3,7 @@ import { Suspense, lazy, useState } from 'react';
 import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
+import { buildTownOptions } from '@/components/location/town-options';
 import { Button } from '@/components/ui/Button';
 import { DateFields } from '@/components/ui/DateFields';
 import { FieldError } from '@/components/ui/Field';
@@ -12,7 +13,7 @@ import { Sheet, useSheet } from '@/components/ui/Sheet';
 import { TimePicker } from '@/components/ui/TimeField';
 import { Toggle } from '@/components/ui/Toggle';
 import type { BirthAlmanac } from '@/lib/calendar/birth-almanac';
-import { formatPlaceName, getTownName } from '@/lib/i18n/format-place';
+import { formatPlaceName } from '@/lib/i18n/format-place';
 import { REFERENCE_PLACE, type Place } from '@/lib/places/place';
 import { getTownPlace, searchTowns } from '@/lib/places/towns';
 import { EARLIEST_DATE } from '@/lib/reminders/draft';
@@ -33,9 +34,7 @@ function TownField({ place, onChange }: { place: Place; onChange(place: Place): 
       valueLabel={formatPlaceName(locale, place)}
       searchLabel={locale.t('location.searchTowns')}
       emptyMessage={locale.t('location.noTowns')}
-      searchOptions={(query) =>
-        searchTowns(query).map((town) => ({ value: town.name, label: getTownName(locale, town) }))
-      }
+      searchOptions={(query) => buildTownOptions(locale, searchTowns(query))}
       onChange={(name) => onChange(getTownPlace(name))}
     />
   );

@@ -10,6 +10,7 @@ import { getMonthName } from '@/lib/i18n/format-date';
 import { formatRepeat } from '@/lib/i18n/format-reminder';
 import { EARLIEST_DATE, buildRule } from '@/lib/reminders/draft';
 import {
+  isIntervalType,
   isMalayalamMonthType,
   listAllowedRepeats,
   listAllowedTypes,
@@ -23,7 +24,7 @@ import type { RuleFieldProps } from './rule-field-props';
 function DayField({ rule, onChange }: RuleFieldProps) {
   const locale = useLocale();
   const kind = rule.type;
-  if (kind !== 'naal' && kind !== 'thidhi') {
+  if (!isIntervalType(kind)) {
     return (
       <SelectField
         label={locale.t('date.day')}
@@ -87,9 +88,7 @@ export function RuleFields({
         onChange={(type) => onChange({ type })}
       />
       {isMalayalamMonthType(rule.type) && <MalayalamFields rule={rule} onChange={onChange} />}
-      {(rule.type === 'naal' || rule.type === 'thidhi') && (
-        <NaalFinder rule={rule} onChange={onChange} />
-      )}
+      {isIntervalType(rule.type) && <NaalFinder rule={rule} onChange={onChange} />}
       {rule.type === 'gregorian' && (
         <DateFields
           date={rule.gregorianDate}

@@ -4,10 +4,11 @@ import { OptionList } from '@/components/ui/OptionList';
 import { SearchField } from '@/components/ui/SearchField';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { getTownName } from '@/lib/i18n/format-place';
 import type { Place } from '@/lib/places/place';
 import { getTownPlace, groupTownsByRegion, searchTowns } from '@/lib/places/towns';
 import { useDeviceTime, useLocale } from '@/lib/state/hooks';
+
+import { buildTownOptions } from './town-options';
 
 interface TownListProps {
   selectedName: string;
@@ -30,7 +31,7 @@ export function TownList({ selectedName, onSelect }: TownListProps) {
           <OptionList
             label={t(`region.${region}`)}
             value={selectedName}
-            options={towns.map((town) => ({ value: town.name, label: getTownName(locale, town) }))}
+            options={buildTownOptions(locale, towns)}
             onChange={(name) => onSelect(getTownPlace(name))}
           />
         </Section>

@@ -1,8 +1,7 @@
 import { ChipGroup } from '@/components/ui/ChipGroup';
+import { buildMonthOptions } from '@/components/ui/DateFields';
 import { buildOptions } from '@/components/ui/option';
 import { Select } from '@/components/ui/Select';
-import { listIntegers } from '@/lib/collections';
-import { getMonthName } from '@/lib/i18n/format-date';
 import { useCalendar, useLocale } from '@/lib/state/hooks';
 import { buildIsoDate, getDateParts, listYears, type IsoDate } from '@/lib/time/iso-date';
 
@@ -34,9 +33,7 @@ export function MonthPicker({ month: monthDate, onChange, onDone }: MonthPickerP
         isGrid
         label={locale.t('date.month')}
         value={parts.month}
-        options={buildOptions(listIntegers(1, 12), (month) =>
-          getMonthName(locale, 'months', month),
-        )}
+        options={buildMonthOptions(locale)}
         onChange={selectMonth}
       />
     </>

@@ -13,11 +13,16 @@ import { getIntervalName } from '@/lib/i18n/format-almanac';
 import { formatMalayalamDay } from '@/lib/i18n/format-date';
 import { joinPhrases } from '@/lib/i18n/locale';
 import { FONT_SCALE_RANGE } from '@/lib/settings/settings';
-import { useCalendar, useLocale, useSetting, useSettingState, useToday } from '@/lib/state/hooks';
+import {
+  useCalendar,
+  useHomeDate,
+  useLocale,
+  useSetting,
+  useSettingState,
+} from '@/lib/state/hooks';
 import { useTheme } from '@/lib/theme/theme-context';
 import { FONT_SIZES, TOUCH_TARGET } from '@/lib/theme/tokens';
 import { getFontMetrics, getTextScale } from '@/lib/theme/typography';
-import { clampDate } from '@/lib/time/iso-date';
 
 const { min, max, step } = FONT_SCALE_RANGE;
 
@@ -29,7 +34,7 @@ function roundToStep(fontScale: number): number {
 function FontPreview({ fontScale }: { fontScale: number }) {
   const locale = useLocale();
   const calendar = useCalendar();
-  const day = getDayDetails(calendar, clampDate(useToday(), calendar), useSetting('place'));
+  const day = getDayDetails(calendar, useHomeDate(), useSetting('place'));
   const textScale = getTextScale(fontScale, useWindowDimensions().fontScale);
 
   return (

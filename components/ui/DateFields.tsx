@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { listIntegers } from '@/lib/collections';
 import { getMonthName } from '@/lib/i18n/format-date';
+import type { Locale } from '@/lib/i18n/locale';
 import { useLocale } from '@/lib/state/hooks';
 import {
   buildIsoDate,
@@ -15,8 +16,12 @@ import {
 
 import { FieldError } from './Field';
 import { useIsSingleColumn } from './layout';
-import { buildOptions } from './option';
+import { buildOptions, type Option } from './option';
 import { SelectField } from './Select';
+
+export function buildMonthOptions(locale: Locale): Option<number>[] {
+  return buildOptions(listIntegers(1, 12), (month) => getMonthName(locale, 'months', month));
+}
 
 interface DateFieldsProps {
   /** `YYYY-MM-DD`. It can be impossible (31 February), because no choice is silently altered. */
@@ -47,9 +52,7 @@ export function DateFields({ date, range, onChange }: DateFieldsProps) {
           <SelectField
             label={locale.t('date.month')}
             value={parts.month}
-            options={buildOptions(listIntegers(1, 12), (month) =>
-              getMonthName(locale, 'months', month),
-            )}
+            options={buildMonthOptions(locale)}
             onChange={(month) => changeParts({ month })}
           />
         </View>

@@ -20,7 +20,7 @@ const INSET = 12;
 export function WidgetPicture() {
   const { scheme } = useTheme();
   const snapshot = useRuntime().buildSnapshot();
-  const { day, labels, spokenLabel } = getWidgetContent(snapshot, snapshot.deviceTime.today);
+  const { day, labels, spokenLabel } = getWidgetContent(snapshot);
   const width = Math.min(useContentWidth() - 2 * INSET, MAX_WIDTH);
   const columnWidth = (width - 3 * INSET) / 2;
   const fontSize = columnWidth / WIDGET_COLUMN_EM_WIDTH;

@@ -12,7 +12,7 @@ import { renderAndroidWidget } from './AndroidWidget';
 export function createAndroidWidgetPublisher(storage: KeyValueStorage): WidgetPublisher {
   return {
     async publishSnapshot(snapshot) {
-      const content = getWidgetContent(snapshot, snapshot.deviceTime.today);
+      const content = getWidgetContent(snapshot);
       await requestWidgetUpdate({
         widgetName: WIDGET_NAME,
         renderWidget: (size) => renderAndroidWidget(content, size),
@@ -41,7 +41,7 @@ export function createAndroidWidgetTask(runtime: AppRuntime): WidgetTaskHandler 
   return async ({ widgetAction, widgetInfo, renderWidget }) => {
     if (widgetAction === 'WIDGET_DELETED') return;
     const snapshot = await loadCurrentSnapshot(runtime);
-    const content = getWidgetContent(snapshot, snapshot.deviceTime.today);
+    const content = getWidgetContent(snapshot);
     renderWidget(renderAndroidWidget(content, widgetInfo));
   };
 }

@@ -93,6 +93,11 @@ export function* iterateMalayalamMonths(
   }
 }
 
+/** Returns false when the end of `month` is unknown, as for the calendar's last month. */
+export function isMonthComplete(month: MalayalamMonth): boolean {
+  return month.nextSankramamAt !== null;
+}
+
 /** Returns the date of `meDay` in `month`, or null when the month is shorter. */
 export function findDateInMonth(month: MalayalamMonth, meDay: number): IsoDate | null {
   const epochDay = month.firstDay + meDay - 1;

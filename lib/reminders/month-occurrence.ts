@@ -1,6 +1,7 @@
 import type { Calendar } from '@/lib/calendar/calendar';
 import {
   findDateInMonth,
+  isMonthComplete,
   listNearbyObservances,
   type MalayalamMonth,
   type Observance,
@@ -16,7 +17,7 @@ import { REFERENCE_PLACE, type Observer } from '@/lib/places/place';
 import { isDateInRange } from '@/lib/time/iso-date';
 
 import type { Occurrence } from './occurrence';
-import type { ReminderRule } from './reminder';
+import { isIntervalType, type ReminderRule } from './reminder';
 
 function getDateFinder({ observanceRule }: ReminderRule): ObservanceDateFinder {
   if (observanceRule === 'pirannal') return findPirannalDate;
@@ -64,9 +65,8 @@ function findIntervalOccurrence(
   if (first && second) return chooseObservance([first, second], month, rule);
   if (first) return { ...first, selection: 'only' };
 
-  // A Thidhi can miss a short month. The calendar's last month is only partly known.
-  const isMonthComplete = month.nextSankramamAt !== null;
-  if (rule.repeat === 'monthly' || !isMonthComplete) return null;
+  // A Thidhi can miss a short month.
+  if (rule.repeat === 'monthly' || !isMonthComplete(month)) return null;
   const previous = nearbyObservances.find(({ date }) => date < month.firstDate);
   return previous ? { ...previous, selection: 'beforeMonth' } : null;
 }
@@ -83,7 +83,7 @@ export function findMonthOccurrence(
   userPlace: Observer,
 ): Occurrence | null {
   if (!isRuleMonth(month, rule)) return null;
-  if (rule.type === 'naal' || rule.type === 'thidhi') {
+  if (isIntervalType(rule.type)) {
     return findIntervalOccurrence(calendar, month, rule, rule.type, userPlace);
   }
   const date = rule.meDay === null ? null : findDateInMonth(month, rule.meDay);

@@ -1,6 +1,10 @@
 import type { Calendar } from '@/lib/calendar/calendar';
 import type { AlmanacInterval } from '@/lib/calendar/intervals';
-import { findDateInMonth, iterateMalayalamMonths } from '@/lib/calendar/malayalam-months';
+import {
+  findDateInMonth,
+  isMonthComplete,
+  iterateMalayalamMonths,
+} from '@/lib/calendar/malayalam-months';
 import { listSunriseDates } from '@/lib/calendar/observance-dates';
 import type { Observer } from '@/lib/places/place';
 import { getDateParts, type IsoDate } from '@/lib/time/iso-date';
@@ -71,8 +75,8 @@ export function hasSkippedMonth(
     return false;
   }
   for (const month of iterateMalayalamMonths(calendar, fromDate)) {
-    const isComplete = month.nextSankramamAt !== null;
-    if (isComplete && isRuleMonth(month, rule) && !findDateInMonth(month, rule.meDay)) return true;
+    const isCandidate = isMonthComplete(month) && isRuleMonth(month, rule);
+    if (isCandidate && !findDateInMonth(month, rule.meDay)) return true;
   }
   return false;
 }

@@ -6,6 +6,7 @@ import {
   naalIndexSchema,
   thidhiIndexSchema,
 } from '@/lib/calendar/day-record';
+import type { IntervalKind } from '@/lib/calendar/numbering';
 import { isoDateSchema } from '@/lib/time/iso-date';
 import { timeOfDaySchema } from '@/lib/time/time-of-day';
 
@@ -47,8 +48,12 @@ const ruleSchema = z.object({
 
 export type ReminderRule = z.infer<typeof ruleSchema>;
 
+export function isIntervalType(type: ReminderType): type is IntervalKind {
+  return type === 'naal' || type === 'thidhi';
+}
+
 export function isMalayalamMonthType(type: ReminderType): boolean {
-  return type === 'meDate' || type === 'naal' || type === 'thidhi';
+  return type === 'meDate' || isIntervalType(type);
 }
 
 export function listAllowedRepeats(type: ReminderType): Repeat[] {

@@ -6,7 +6,7 @@ import { getLocale, type Locale } from '@/lib/i18n/locale';
 import type { AgendaSource } from '@/lib/reminders/agenda';
 import type { Services } from '@/lib/services/services';
 import type { Settings } from '@/lib/settings/settings';
-import type { IsoDate } from '@/lib/time/iso-date';
+import { clampDate, type IsoDate } from '@/lib/time/iso-date';
 import type { DeviceTime } from '@/lib/time/zoned-time';
 
 import type { AppRuntime } from './runtime';
@@ -62,4 +62,9 @@ export function useAgendaSource(): AgendaSource {
 
 export function useToday(): IsoDate {
   return useDeviceTime().today;
+}
+
+/** Returns today, or the nearest date of the calendar when today is outside it. */
+export function useHomeDate(): IsoDate {
+  return clampDate(useToday(), useCalendar());
 }

@@ -20,8 +20,12 @@ export const WIDGET_DETAIL_FIELDS = ['naal', 'thidhi', 'sunrise', 'sunset', 'rah
 /** The width of the longest label with its value, in em. */
 export const WIDGET_COLUMN_EM_WIDTH = 12;
 
-export function getWidgetContent({ labels, days }: WidgetSnapshot, date: IsoDate): WidgetContent {
-  const day = days[date];
+/** `date` defaults to the day on which the snapshot was built. */
+export function getWidgetContent(
+  { deviceTime, labels, days }: WidgetSnapshot,
+  date?: IsoDate,
+): WidgetContent {
+  const day = days[date ?? deviceTime.today];
   if (!day) return { labels, spokenLabel: labels.openApp };
 
   const details = WIDGET_DETAIL_FIELDS.map((field) => `${labels[field]} ${day[field]}`);
